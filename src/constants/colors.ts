@@ -1,0 +1,51 @@
+const LIGHT_COLORS = {
+  background: '#F5F5F5',
+  surface: '#FFFFFF',
+  surfaceVariant: '#ECEEEC',
+  onSurface: '#1F2421',
+  onSurfaceVariant: '#5F6662',
+  inverseSurface: '#1F2421',
+  onInverseSurface: '#FFFFFF',
+  inversePrimary: '#A5D6A7',
+  primary: '#2E7D32',
+  onPrimary: '#FFFFFF',
+  /** For graphics only: its contrast on light surfaces is below 4.5:1. Text uses highlightText. */
+  highlight: '#D96400',
+  highlightText: '#A84B00',
+  outline: '#DDDDDD',
+  error: '#C62828',
+  onError: '#FFFFFF',
+  tintGreen: '#E8F5E9',
+  tintAmber: '#FFF1DC',
+  tintIndigo: '#F0F1FC',
+};
+
+export type ColorToken = keyof typeof LIGHT_COLORS;
+export type Colors = Record<ColorToken, string>;
+export type ColorScheme = 'light' | 'dark';
+
+const DARK_COLORS: Colors = {
+  background: '#121212',
+  surface: '#1E1E1E',
+  surfaceVariant: '#2B2D2B',
+  onSurface: '#FFFFFF',
+  onSurfaceVariant: '#AAAAAA',
+  inverseSurface: '#F0F2F0',
+  onInverseSurface: '#1F2421',
+  inversePrimary: '#256B29',
+  primary: '#81C784',
+  onPrimary: '#0B1F0D',
+  highlight: '#FFB74D',
+  highlightText: '#FFB74D',
+  outline: '#333333',
+  error: '#E57373',
+  onError: '#2A0808',
+  tintGreen: '#223527',
+  tintAmber: '#3A2F1E',
+  tintIndigo: '#282B45',
+};
+
+export const COLORS_BY_SCHEME: Record<ColorScheme, Colors> = {
+  light: LIGHT_COLORS,
+  dark: DARK_COLORS,
+};

@@ -1,0 +1,7 @@
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
+export const SCREEN_MARGIN = SPACING.lg;
+export const RADIUS = { thumbnail: 12, button: 14, card: 16, featured: 20, pill: 999 } as const;
+export const BUTTON_HEIGHT = 52;
+export const MIN_TOUCH_SIZE = 48;
+export const CARD_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.05)';
+export const TRANSITION_MS = 220;
