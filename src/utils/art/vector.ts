@@ -44,3 +44,8 @@ export function createTransform(origin: Point, angle = 0, scaleX = 1, scaleY = s
     return [origin[0] + x * cosine - y * sine, origin[1] + x * sine + y * cosine];
   };
 }
+
+/** Returns the equivalent of `angle` from -180 to 180. */
+export function normalizeAngle(angle: number): number {
+  return angle - 360 * Math.round(angle / 360);
+}

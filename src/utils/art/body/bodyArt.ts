@@ -1,3 +1,98 @@
-import type { ArtDefinition } from '../../../types/art';
+import { FLOOR_POSES } from '../../../data/poses/floor';
+import { NECK_POSES } from '../../../data/poses/neck';
+import { SEATED_BACK_POSES } from '../../../data/poses/seatedBack';
+import { SEATED_LEG_POSES } from '../../../data/poses/seatedLegs';
+import { SHOULDER_POSES } from '../../../data/poses/shoulders';
+import { STANDING_POSES } from '../../../data/poses/standing';
+import type { ArtDefinition, ArtShape } from '../../../types/art';
+import type { Pose } from '../../../types/pose';
+import { ART_SIZE, transformShapes } from '../shapes';
+import { clampNumber, createTransform, interpolateNumber } from '../vector';
+import type { FigureStyle } from './figureStyle';
+import { buildFrontFigure } from './frontFigure';
+import { interpolateFigure } from './keyframes';
+import { buildPoseArrow } from './poseArrow';
+import { buildProp } from './props';
+import { buildSideFigure } from './sideFigure';
 
-export const BODY_ART: Record<string, ArtDefinition> = {};
+/** Opacity of a stretched area's mark in the frame furthest from the still frame. */
+const RELAXED_MARK_OPACITY = 0.15;
+
+function getStillProgress(pose: Pose): number {
+  return pose.stillProgress ?? (pose.motion.kind === 'alternate' ? 0 : 1);
+}
+
+/** Returns the opacity of the first half's cues, which fade out as `progress` nears 0.5. */
+function getFirstHalfOpacity(progress: number): number {
+  return clampNumber((0.5 - progress) * 4, 0, 1);
+}
+
+function getMarkOpacity(pose: Pose, progress: number): number {
+  if (pose.secondHalf) return getFirstHalfOpacity(progress);
+  if (pose.motion.kind === 'cycle') return 1;
+  return interpolateNumber(1, RELAXED_MARK_OPACITY, Math.abs(progress - getStillProgress(pose)));
+}
+
+function buildFigure(pose: Pose, progress: number): ArtShape[] {
+  const createStyle = <Area>(
+    areas: readonly Area[],
+    secondHalfAreas: readonly Area[] = [],
+  ): FigureStyle<Area> => ({
+    isBarefoot: pose.isBarefoot ?? false,
+    hasClosedEyes: pose.hasClosedEyes ?? false,
+    marks: [
+      ...areas.map((area) => ({ area, opacity: getMarkOpacity(pose, progress) })),
+      ...secondHalfAreas.map((area) => ({ area, opacity: getFirstHalfOpacity(1 - progress) })),
+    ],
+  });
+  if (pose.view === 'side') {
+    const figure = interpolateFigure(pose.figure, pose.keyframes, progress);
+    return buildSideFigure(figure, createStyle(pose.areas, pose.secondHalf?.areas));
+  }
+  const figure = interpolateFigure(pose.figure, pose.keyframes, progress);
+  const style = createStyle(pose.areas, pose.secondHalf?.areas);
+  return buildFrontFigure(figure, style, pose.view === 'back');
+}
+
+function buildArrows({ arrow, secondHalf }: Pose, progress: number): ArtShape[] {
+  if (!secondHalf?.arrow) return [buildPoseArrow(arrow, 1)];
+  return [
+    buildPoseArrow(arrow, getFirstHalfOpacity(progress)),
+    buildPoseArrow(secondHalf.arrow, getFirstHalfOpacity(1 - progress)),
+  ];
+}
+
+function buildPoseFrame(pose: Pose, progress: number): ArtShape[] {
+  const { center, scale } = pose.camera;
+  const camera = createTransform(
+    [ART_SIZE / 2 - center[0] * scale, ART_SIZE / 2 - center[1] * scale],
+    0,
+    scale,
+  );
+  const props = pose.props.flatMap(([kind, x]) => buildProp(kind, x));
+  return [
+    ...transformShapes([...props, ...buildFigure(pose, progress)], camera),
+    ...buildArrows(pose, progress),
+  ];
+}
+
+function createPoseArt(pose: Pose): ArtDefinition {
+  return {
+    motion: pose.motion,
+    stillProgress: getStillProgress(pose),
+    buildFrame: (progress) => buildPoseFrame(pose, progress),
+  };
+}
+
+const POSES: Record<string, Pose> = {
+  ...NECK_POSES,
+  ...SHOULDER_POSES,
+  ...SEATED_BACK_POSES,
+  ...SEATED_LEG_POSES,
+  ...STANDING_POSES,
+  ...FLOOR_POSES,
+};
+
+export const BODY_ART: Record<string, ArtDefinition> = Object.fromEntries(
+  Object.entries(POSES).map(([artAsset, pose]) => [artAsset, createPoseArt(pose)]),
+);

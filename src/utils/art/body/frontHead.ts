@@ -1,0 +1,112 @@
+import type { Anchor, ArtShape, Contour, Point } from '../../../types/art';
+import { createClosedCurve, createEllipse, createOpenCurve } from '../contours';
+import { createFill, createLines, createOutlinedShape } from '../shapes';
+import { interpolateNumber } from '../vector';
+import { createCorner } from './anchors';
+
+/**
+ * A point on the screen-right half of the face. `leadingX` is its x when the head turns toward
+ * screen-right, `trailingX` when it turns the other way, and `nodY` is its y with the chin lowered.
+ */
+type Landmark = readonly [x: number, y: number, leadingX: number, trailingX: number, nodY: number];
+
+// prettier-ignore
+const LANDMARKS = {
+  bun: [0, -19, -6.5, 6.5, -15.5],
+  skull: [0, -3.6, -0.8, 0.8, -1],
+  parting: [0, -10.4, 6, -6, -2.4],
+  chin: [0, 15, 6, -6, 18.6],
+  ear: [11.2, 3.4, 7, 6, 4],
+  eye: [4.6, 1.8, 9, -1.8, 8.4],
+  cheek: [6.4, 6.4, 9.2, 0.4, 11.6],
+  noseTip: [0, 6.7, 8.4, -8.4, 12.9],
+  nostril: [1.1, 6.1, 7.4, -6.6, 12.3],
+  lip: [0, 10.7, 6.2, -6.2, 15.7],
+  mouthCorner: [2.5, 9.7, 7.9, -3.6, 14.9],
+} satisfies Record<string, Landmark>;
+
+// prettier-ignore
+const CURVES = {
+  face: [
+    [4.4, -5.8, 9.6, -1, 1.2], [10, -1.6, 11.4, 4.2, 3.2], [10.4, 4, 11.7, 5, 7.6],
+    [8.4, 10.2, 10.6, 3, 13], [4, 14, 8.4, -2.2, 17.4],
+  ],
+  closedEye: [[2.8, 1.7, 7.9, -3.5, 8.2], [4.7, 2.8, 9, -1.8, 9.2], [6.6, 1.7, 10.1, 0, 7.9]],
+  brow: [[2.8, -1.6, 8, -3.6, 5.5], [4.7, -2.1, 9, -1.8, 5], [6.5, -1.4, 10, 0, 5.4]],
+  strand: [[3, -12.6, 7, -2.4, -8], [6.6, -9.6, 8.4, 3, -4], [9.4, -6.4, 9.6, 8, -1.6]],
+} satisfies Record<string, Landmark[]>;
+
+const SIDES = [-1, 1];
+
+/** Returns the head seen from the front, centered on the origin. See FrontFigure for the ranges. */
+export function buildFrontHead(turn: number, nod: number, hasClosedEyes: boolean): ArtShape[] {
+  const getPoint = ([x, y, leadingX, trailingX, nodY]: Landmark, side = 1): Point => [
+    side * interpolateNumber(x, side * turn > 0 ? leadingX : trailingX, Math.abs(turn)),
+    interpolateNumber(y, nodY, nod),
+  ];
+  const traceCurve = (curve: Landmark[], side: number): Anchor[] =>
+    curve.map((landmark) => getPoint(landmark, side));
+  const createCurvePair = (curve: Landmark[]): Contour[] =>
+    SIDES.map((side) => createOpenCurve(traceCurve(curve, side)));
+  const createEllipsePair = (center: Landmark, radiusX: number, radiusY: number): Contour[] =>
+    SIDES.map((side) => {
+      const foreshortening = 1 - 0.25 * Math.max(0, side * turn);
+      return createEllipse(getPoint(center, side), radiusX * foreshortening, radiusY);
+    });
+  // As the head turns, the leading nostril rises to become the bridge of the nose.
+  const getNostril = (side: number): Point => {
+    const [x, y] = getPoint(LANDMARKS.nostril, side);
+    return [x, y - side * turn * (side * turn > 0 ? 2.2 : 1.3)];
+  };
+
+  const face = createClosedCurve([
+    createCorner(getPoint(LANDMARKS.parting)),
+    ...traceCurve(CURVES.face, 1),
+    getPoint(LANDMARKS.chin),
+    ...traceCurve(CURVES.face, -1).reverse(),
+  ]);
+  const nose = createOpenCurve([getNostril(-1), getPoint(LANDMARKS.noseTip), getNostril(1)]);
+  const mouth = createOpenCurve([
+    getPoint(LANDMARKS.mouthCorner, -1),
+    getPoint(LANDMARKS.lip),
+    getPoint(LANDMARKS.mouthCorner),
+  ]);
+  return [
+    createOutlinedShape([createEllipse(getPoint(LANDMARKS.bun), 6.6, 6)], 'hair'),
+    createOutlinedShape([createEllipse(getPoint(LANDMARKS.skull), 12.8, 12.6)], 'hair'),
+    createOutlinedShape(createEllipsePair(LANDMARKS.ear, 2.1, 3), 'skin'),
+    createOutlinedShape([face], 'skin'),
+    createFill(createEllipsePair(LANDMARKS.cheek, 2.1, 1.5), 'blush'),
+    createLines([CURVES.strand, CURVES.brow].flatMap(createCurvePair), 'hairShine'),
+    hasClosedEyes
+      ? createLines(createCurvePair(CURVES.closedEye))
+      : createFill(createEllipsePair(LANDMARKS.eye, 1.1, 1.35), 'outline'),
+    createLines([nose, mouth], 'lips'),
+  ];
+}
+
+// prettier-ignore
+const BACK_HAIR: readonly Anchor[] = [
+  [0, -16.2], [9.2, -12.6], [12.6, -3], [9.6, 6.4], [4, 10.6], [0, 11], [-4, 10.6], [-9.6, 6.4],
+  [-12.6, -3], [-9.2, -12.6],
+];
+
+/** Returns the head seen from behind, centered on the origin. */
+export function buildBackHead(): ArtShape[] {
+  const strands = [-8, -3, 3, 8].map((x) =>
+    createOpenCurve([
+      [x * 0.85, 7 - Math.abs(x) / 2],
+      [x, -1.5],
+      [x * 0.7, -7],
+    ]),
+  );
+  return [
+    createOutlinedShape(
+      SIDES.map((side) => createEllipse([side * 11.4, 3.4], 2.1, 3)),
+      'skin',
+    ),
+    createOutlinedShape([createClosedCurve(BACK_HAIR)], 'hair'),
+    createLines(strands, 'hairShine'),
+    createOutlinedShape([createEllipse([0, -15.6], 6.8, 6.4)], 'hair'),
+  ];
+}

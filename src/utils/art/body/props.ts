@@ -1,0 +1,95 @@
+import type { ArtShape, Contour, Point } from '../../../types/art';
+import type { PropKind } from '../../../types/pose';
+import { createCapsule } from '../contours';
+import { createFill, transformShapes } from '../shapes';
+import { createTransform } from '../vector';
+
+/** A distance that lies outside the view box of every camera. */
+const BLEED = 260;
+
+function createRectangle(
+  left: number,
+  top: number,
+  right: number,
+  bottom: number,
+  radius = 0,
+): Contour {
+  const inset = radius * 0.45;
+  // prettier-ignore
+  const points: Point[] = [
+    [left, top + radius], [left, top + inset], [left + inset, top], [left + radius, top],
+    [left + radius, top], [right - radius, top],
+    [right - radius, top], [right - inset, top], [right, top + inset], [right, top + radius],
+    [right, top + radius], [right, bottom - radius],
+    [right, bottom - radius], [right, bottom - inset], [right - inset, bottom], [right - radius, bottom],
+    [right - radius, bottom], [left + radius, bottom],
+    [left + radius, bottom], [left + inset, bottom], [left, bottom - inset], [left, bottom - radius],
+  ];
+  return { points, isClosed: true };
+}
+
+function buildChairSide(): ArtShape[] {
+  const frame = [
+    createCapsule([-14, -38], [-20, -1.4], 2.3, 1.5),
+    createCapsule([21, -38], [25, -1.4], 2.3, 1.5),
+    createCapsule([-17, -19], [23, -19], 1.1),
+    createCapsule([-15, -38], [-21, -82], 2.2, 1.6),
+  ];
+  const panels = [
+    createCapsule([-16, -37.4], [25, -37.4], 3),
+    createCapsule([-17.4, -67], [-20, -87], 3),
+  ];
+  return [createFill(frame, 'propShade'), createFill(panels, 'prop')];
+}
+
+function buildChairFront(): ArtShape[] {
+  const frame = [-1, 1].flatMap((side) => [
+    createCapsule([side * 22, -42], [side * 26, -1.4], 2.3, 1.5),
+    createCapsule([side * 19, -42], [side * 19, -80], 1.8),
+  ]);
+  const panels = [createRectangle(-27, -46, 27, -39, 3.4), createRectangle(-24, -90, 24, -68, 6)];
+  return [createFill(frame, 'propShade'), createFill(panels, 'prop')];
+}
+
+/** The desk's near edge is at x = 0 and its top at y = -84. */
+function buildDesk(): ArtShape[] {
+  const frame = [
+    createCapsule([14, -80], [10, -1.6], 2.8, 1.8),
+    createRectangle(14, -80, BLEED, -71),
+  ];
+  return [
+    createFill(frame, 'propShade'),
+    createFill([createRectangle(0, -84, BLEED, -78, 2.5)], 'prop'),
+  ];
+}
+
+function buildBrickWall(): ArtShape[] {
+  const [width, height, gap] = [44, 20, 2.4];
+  const bricks = Array.from({ length: 60 }, (_, index) => {
+    const row = Math.floor(index / 5);
+    const left = ((index % 5) - 2.5 + (row % 2) / 2) * width - width / 4;
+    const bottom = -row * height - gap;
+    return createRectangle(left, bottom - height + gap, left + width - gap, bottom, 2);
+  });
+  return [createFill(bricks, 'ground')];
+}
+
+const PROP_BUILDERS: Record<PropKind, () => ArtShape[]> = {
+  floor: () => [createFill([createRectangle(-BLEED, -3, BLEED, BLEED)], 'ground')],
+  chairSide: buildChairSide,
+  chairFront: buildChairFront,
+  desk: buildDesk,
+  wallSide: () => [
+    createFill([createRectangle(0, -BLEED, BLEED, 0)], 'prop'),
+    createFill([createRectangle(-1.5, -9, BLEED, 0)], 'propShade'),
+  ],
+  wallBehind: buildBrickWall,
+  matSide: () => [createFill([createRectangle(-BLEED, -2, BLEED, 5)], 'mat')],
+  matFront: () => [createFill([createRectangle(-BLEED, -14, BLEED, 17)], 'mat')],
+  matAbove: () => [createFill([createRectangle(-48, -BLEED, 48, BLEED)], 'mat')],
+};
+
+/** Returns the shapes of a prop in scene units, moved right by `x`. */
+export function buildProp(kind: PropKind, x = 0): ArtShape[] {
+  return transformShapes(PROP_BUILDERS[kind](), createTransform([x, 0]));
+}
