@@ -18,12 +18,22 @@ export function createNotificationReminders(): Reminders {
     }),
   });
 
+  // On Android, a force stop or a revoked exact alarm permission ends the process and deletes the
+  // alarm but not the library's record of it. Only a schedule from this process is known to exist.
+  let isRecordReliable = Platform.OS !== 'android';
+
   return {
     requestPermission,
     getPermissionStatus,
-    schedule: scheduleReminder,
+    async schedule(time) {
+      const notificationId = await scheduleReminder(time);
+      isRecordReliable = true;
+      return notificationId;
+    },
     cancel: Notifications.cancelScheduledNotificationAsync,
-    isReminderScheduled,
+    async isReminderScheduled(notificationId) {
+      return isRecordReliable && (await hasScheduleRecord(notificationId));
+    },
     addResponseListener,
   };
 }
@@ -87,7 +97,7 @@ async function scheduleReminder(time: string): Promise<string> {
   });
 }
 
-async function isReminderScheduled(notificationId: string): Promise<boolean> {
+async function hasScheduleRecord(notificationId: string): Promise<boolean> {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
   return requests.some((request) => request.identifier === notificationId);
 }
