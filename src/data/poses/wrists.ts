@@ -1,4 +1,4 @@
-import type { Point } from '../../types/art';
+import type { Anchor, Point } from '../../types/art';
 
 /**
  * A point in hand space, where the wrist is the origin and the hand is 100 long. `radial` grows
@@ -20,6 +20,8 @@ export interface HandPose {
   wrist: Point;
   /** Length from the wrist to the middle fingertip, in view box units. */
   length: number;
+  /** In hand space units. The default reaches past the edge of a close-up. */
+  forearmLength?: number;
   /** Screen direction from the elbow to the wrist. */
   forearmAngle: number;
   /** Screen direction from the wrist to the knuckles. */
@@ -48,16 +50,16 @@ export interface AssistedStretch {
 
 // prettier-ignore
 export const HAND_SHAPES = {
-  open: { flexion: [0, 0, 0], spread: 9, thumb: [[22, 27, 5], [31, 41, 6], [39, 49, 6]] },
-  flat: { flexion: [0, 0, 0], spread: 0, thumb: [[21, 28, 5], [29, 43, 6], [35, 53, 6]] },
-  relaxed: { flexion: [4, 10, 6], spread: 7, thumb: [[22, 27, 3], [32, 41, 3], [41, 49, 2]] },
+  open: { flexion: [0, 0, 0], spread: 9, thumb: [[22, 27, 5], [32, 42, 6], [41, 50, 6]] },
+  flat: { flexion: [0, 0, 0], spread: 0, thumb: [[21, 28, 5], [29.5, 44, 6], [36, 55, 6]] },
+  relaxed: { flexion: [4, 10, 6], spread: 7, thumb: [[23, 27, 2], [35, 42, 1], [45, 51, 0]] },
   fist: { flexion: [74, 100, 92], spread: 1, thumb: [[19, 22, 10], [11, 35, 24], [-1, 39, 28]] },
   hook: { flexion: [0, 125, 55], spread: 1, thumb: [[22, 27, 5], [30, 42, 6], [36, 52, 6]] },
   raised: { flexion: [0, 0, 0], spread: 0, thumb: [[21, 22, 6], [29, 33, 10], [35, 42, 11]] },
   pulledBack: { flexion: [-14, -6, -4], spread: 0, thumb: [[21, 22, 6], [29, 33, 10], [35, 42, 11]] },
   hanging: { flexion: [10, 8, 4], spread: 1, thumb: [[8, 25, 18], [2, 37, 27], [-2, 46, 32]] },
-  pressing: { flexion: [26, 14, 6], spread: 0, thumb: [[21, 28, 1], [29, 44, 1], [35, 55, 1]] },
-  prayer: { flexion: [0, 0, 0], spread: 0, thumb: [[20, 28, 0], [25, 42, 0], [27, 53, 0]] },
+  pressing: { flexion: [26, 14, 6], spread: 0, thumb: [[21, 28, 1], [30, 45, 1], [36, 57, 1]] },
+  cupped: { flexion: [16, 10, 6], spread: 0, thumb: [[21, 27, 2], [30, 43, 3], [34, 56, 4]] },
 } satisfies Record<string, HandShape>;
 
 // prettier-ignore
@@ -100,26 +102,35 @@ export const EXTENSOR_STRETCH: AssistedStretch = {
   arrow: [[94, 122], 62, 90, 134],
 };
 
-export const PRAYER_HAND: HandMotion = {
+/**
+ * The screen-left of two joined hands, seen from the little finger. It is in view box units from
+ * the point between the wrists.
+ */
+// prettier-ignore
+export const PRAYER_HAND = {
+  outline: [
+    [-19, -17], [-18.6, -36], [-15, -55], [-10, -71], [-4.6, -78], [0, -74, 0], [0, -10, 0],
+    [-3.4, 1], [-14, 8],
+  ],
+  ringFinger: [[-13.2, -39], [-10.4, -55], [-4.6, -68], [0, -65.4]],
+  littleFinger: [[-7.4, -35], [-6.8, -47], [-3.8, -55], [0, -52.6]],
+  indexFinger: [[-18, -34], [-18.6, -52], [-15.8, -67], [-12.4, -72], [-7, -68]],
+  thumb: [[-18, -16], [-23.4, -29], [-25, -42], [-21.6, -46.6], [-16, -40]],
+} satisfies Record<string, Anchor[]>;
+
+/** The screen-left hand. */
+// prettier-ignore
+export const PALMING_HAND: HandMotion = {
   start: {
-    side: 'right',
-    wrist: [110, 165],
-    length: 76,
-    forearmAngle: -35,
-    handAngle: -88,
-    roll: 70,
-    shape: HAND_SHAPES.prayer,
+    side: 'right', wrist: [64, 230], length: 100, forearmAngle: -76, handAngle: -80, roll: 160,
+    shape: HAND_SHAPES.cupped,
   },
-  end: { wrist: [110, 190], forearmAngle: -4 },
+  end: { wrist: [86, 154], forearmAngle: -70, handAngle: -77 },
 };
 
+// prettier-ignore
 export const GLIDE_HAND: HandPose = {
-  side: 'left',
-  wrist: [96, 178],
-  length: 134,
-  forearmAngle: -90,
-  handAngle: -90,
-  roll: 0,
+  side: 'left', wrist: [96, 178], length: 134, forearmAngle: -90, handAngle: -90, roll: 0,
   shape: HAND_SHAPES.open,
 };
 
@@ -128,42 +139,29 @@ export const GLIDE_INSETS = [
   { center: [186, 158], wrist: [189, 186], length: 68, shape: HAND_SHAPES.hook },
 ] as const;
 
+// prettier-ignore
 export const SIDE_BEND_HANDS: readonly HandMotion[] = [
   {
     start: {
-      side: 'right',
-      wrist: [76, 170],
-      length: 110,
-      forearmAngle: -88,
-      handAngle: -118,
-      roll: 0,
+      side: 'right', wrist: [76, 170], length: 110, forearmAngle: -88, handAngle: -116, roll: 0,
       shape: HAND_SHAPES.flat,
     },
     end: { handAngle: -70 },
   },
   {
     start: {
-      side: 'left',
-      wrist: [164, 170],
-      length: 110,
-      forearmAngle: -92,
-      handAngle: -110,
-      roll: 0,
+      side: 'left', wrist: [164, 170], length: 110, forearmAngle: -92, handAngle: -110, roll: 0,
       shape: HAND_SHAPES.flat,
     },
-    end: { handAngle: -62 },
+    end: { handAngle: -64 },
   },
 ];
 
+// prettier-ignore
 export const TURNING_HAND: HandMotion = {
   start: {
-    side: 'right',
-    wrist: [138, 138],
-    length: 88,
-    forearmAngle: -6,
-    handAngle: -6,
-    roll: -15,
-    shape: HAND_SHAPES.relaxed,
+    side: 'right', wrist: [132, 134], length: 96, forearmLength: 96, forearmAngle: -8,
+    handAngle: -6, roll: -46, shape: HAND_SHAPES.relaxed,
   },
-  end: { roll: -165 },
+  end: { roll: -206 },
 };

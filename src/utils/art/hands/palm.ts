@@ -1,21 +1,22 @@
 import type { HandPoint, HandPose } from '../../../data/poses/wrists';
 import type { Anchor, ArtShape, Contour, Point } from '../../../types/art';
 import { createCapsule, createClosedCurve, createOpenCurve } from '../contours';
+import { createParabola } from '../face/parabola';
 import { createLines, STROKE_WIDTH } from '../shapes';
-import { clampNumber, interpolateNumber, movePoint, toRadians } from '../vector';
+import { clampNumber, interpolateNumber, interpolatePoint, movePoint, toRadians } from '../vector';
 import { getDepth, getHandScale, interpolateTriple, projectPoint } from './handSpace';
 
+const FOREARM_LENGTH = 120;
+const ELBOW_RADIUS = 16;
 const KNUCKLE_DISTAL = 47;
-const INDEX_EDGE: HandPoint = [21, 52, 0];
+const INDEX_EDGE: HandPoint = [21, 48, 0];
 
 /**
- * Elliptical cross-sections from the elbow to the knuckles, in hand space units. `bendRatio` is the
+ * Elliptical cross-sections from the lower forearm to the knuckles, in hand space units. `bendRatio` is the
  * share of the wrist's bend that a section follows.
  */
 const ARM_SECTIONS = [
-  { distal: -118, halfWidth: 19.5, halfThickness: 19.5, palmar: 0, bendRatio: 0 },
-  { distal: -84, halfWidth: 19.5, halfThickness: 18.5, palmar: 0.5, bendRatio: 0 },
-  { distal: -28, halfWidth: 14, halfThickness: 12, palmar: 0, bendRatio: 0 },
+  { distal: -26, halfWidth: 13.8, halfThickness: 12, palmar: 0, bendRatio: 0 },
   { distal: -1, halfWidth: 13.6, halfThickness: 12.5, palmar: 0, bendRatio: 0.5 },
   { distal: 21, halfWidth: 19.6, halfThickness: 11, palmar: 1.5, bendRatio: 1 },
   { distal: KNUCKLE_DISTAL, halfWidth: 20.5, halfThickness: 6.5, palmar: 0, bendRatio: 1 },
@@ -38,6 +39,15 @@ const TENDON_LINES: readonly (readonly HandPoint[])[] = [
   [[-7, 31, -3], [-8.5, 40, -3]],
 ];
 
+export function getElbow(pose: HandPose): { center: Point; radius: number } {
+  const scale = getHandScale(pose);
+  const length = (pose.forearmLength ?? FOREARM_LENGTH) * scale;
+  return {
+    center: movePoint(pose.wrist, pose.forearmAngle, -length),
+    radius: ELBOW_RADIUS * scale,
+  };
+}
+
 /** Returns the outline of the forearm and palm, open at the elbow. */
 export function createArmContour(pose: HandPose): Contour {
   const roll = toRadians(pose.roll);
@@ -50,7 +60,17 @@ export function createArmContour(pose: HandPose): Contour {
       const offset = (sign * radius + inset * Math.sin(bendRatio * Math.PI)) * getHandScale(pose);
       return [...movePoint(center, angle + 90, offset), distal < KNUCKLE_DISTAL ? 1 : 0];
     });
-  return createOpenCurve([...getEdge(-1), ...getEdge(1).reverse()]);
+  const elbow = getElbow(pose);
+  const getFullEdge = (sign: number): Anchor[] => {
+    const normal = pose.forearmAngle + sign * 90;
+    const muscle = interpolatePoint(elbow.center, pose.wrist, 0.3);
+    return [
+      movePoint(elbow.center, normal, elbow.radius),
+      movePoint(muscle, normal, elbow.radius * 1.06),
+      ...getEdge(sign),
+    ];
+  };
+  return createOpenCurve([...getFullEdge(-1), ...getFullEdge(1).reverse()]);
 }
 
 /** Returns the skin that joins the thumb to the wrist and to the index finger. */
@@ -75,9 +95,9 @@ export function createSkinLines(pose: HandPose): ArtShape[] {
   const palmFacing = getDepth(pose, [0, 0, 1]);
   const createSide = (lines: typeof PALM_CREASES, facing: number): ArtShape => {
     const contours = lines.map((line) =>
-      createOpenCurve(line.map((point) => projectPoint(pose, point))),
+      createParabola(line.map((point) => projectPoint(pose, point))),
     );
-    const opacity = clampNumber(facing * 5 - 2, 0, 1);
+    const opacity = clampNumber(facing * 7 - 3.2, 0, 1);
     return { ...createLines(contours, 'skinShade', STROKE_WIDTH.outline), opacity };
   };
   return [createSide(PALM_CREASES, palmFacing), createSide(TENDON_LINES, -palmFacing)];

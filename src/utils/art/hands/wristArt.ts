@@ -11,6 +11,7 @@ import { buildFingerGlidesFrame } from './fingerGlides';
 import { createHand } from './hand';
 import { getHandPose } from './handSpace';
 import { createForearmMark, createRoundedMark } from './marks';
+import { buildForearmTurnsFrame, buildPrayerStretchFrame } from './torsoScenes';
 
 function createAssistedStretchArt(stretch: AssistedStretch): ArtDefinition {
   return {
@@ -39,6 +40,11 @@ function buildSideBendsFrame(progress: number): ArtShape[] {
 export const WRIST_ART: Record<string, ArtDefinition> = {
   'wrist-flexor-stretch': createAssistedStretchArt(FLEXOR_STRETCH),
   'wrist-extensor-stretch': createAssistedStretchArt(EXTENSOR_STRETCH),
+  'prayer-stretch': {
+    motion: { kind: 'hold', travelMs: 2200 },
+    stillProgress: 1,
+    buildFrame: buildPrayerStretchFrame,
+  },
   'finger-glides': {
     motion: { kind: 'cycle', travelMs: 7000 },
     stillProgress: 0,
@@ -49,5 +55,11 @@ export const WRIST_ART: Record<string, ArtDefinition> = {
     motion: { kind: 'repeat', travelMs: 1500, holdMs: 400, restMs: 400 },
     stillProgress: 0,
     buildFrame: buildSideBendsFrame,
+  },
+  'forearm-turns': {
+    motion: { kind: 'repeat', travelMs: 1500, holdMs: 700, restMs: 700 },
+    stillProgress: 0,
+    keyframeCount: 25,
+    buildFrame: buildForearmTurnsFrame,
   },
 };

@@ -1,0 +1,98 @@
+import type { Anchor, ArtShape, Contour, Point } from '../../../types/art';
+import { createClosedCurve } from '../contours';
+import { createFill, createLines, STROKE_WIDTH } from '../shapes';
+import { clampNumber, interpolateNumber, movePoint } from '../vector';
+import { createCurvePair } from './symmetry';
+
+export interface EyePose {
+  /** 0 is open and 1 is closed. */
+  closure: number;
+  /** -1 looks screen-left and 1 screen-right. */
+  gaze: number;
+}
+
+// Lengths are in head space.
+const EYE_X = 4.7;
+const EYE_Y = 1.9;
+const EYE_HALF_WIDTH = 2.45;
+const CREASE_HEIGHT = -2.8;
+const UPPER_LID_HEIGHT = -1.6;
+const LOWER_LID_HEIGHT = 1.25;
+const LASH_THICKNESS = 0.34;
+const IRIS_RADIUS = 1.36;
+const GAZE_RANGE = 1.05;
+const DISC_ANCHOR_COUNT = 12;
+
+function getLidHeight(closure: number): number {
+  return interpolateNumber(UPPER_LID_HEIGHT, LOWER_LID_HEIGHT, closure);
+}
+
+/** Returns the point of the screen-right lid at `offset`: -1 is the inner corner and 1 the outer. */
+function getLidPoint(height: number, offset: number): Point {
+  return [
+    EYE_X + offset * EYE_HALF_WIDTH,
+    EYE_Y + height * Math.max(0, 1 - Math.abs(offset) ** 2.4),
+  ];
+}
+
+/** Returns the area between two lids, on both eyes. */
+function createLidArea(topHeight: number, bottomHeight: number): Contour[] {
+  const anchors: Anchor[] = [
+    [...getLidPoint(0, -1), 0],
+    ...[-0.6, 0, 0.6].map((offset) => getLidPoint(topHeight, offset)),
+    [...getLidPoint(0, 1), 0],
+    ...[0.6, 0, -0.6].map((offset) => getLidPoint(bottomHeight, offset)),
+  ];
+  return createCurvePair(anchors, createClosedCurve);
+}
+
+/** Returns a disc at `offset` from the center of each eye, cut off where the lids cover it. */
+function createDiscs(offset: Point, radius: number, lidHeight: number): Contour[] {
+  return [-EYE_X, EYE_X].map((eyeX) => {
+    const center: Point = [eyeX + offset[0], EYE_Y + offset[1]];
+    const anchors = Array.from({ length: DISC_ANCHOR_COUNT }, (_, index): Point => {
+      const [x, y] = movePoint(center, (360 * index) / DISC_ANCHOR_COUNT, radius);
+      const lidOffset = (x - eyeX) / EYE_HALF_WIDTH;
+      const [, top] = getLidPoint(lidHeight, lidOffset);
+      const [, bottom] = getLidPoint(LOWER_LID_HEIGHT, lidOffset);
+      return [x, clampNumber(y, top, bottom)];
+    });
+    return createClosedCurve(anchors);
+  });
+}
+
+/** Returns the mark of the worked area. It tints only the lids, as a full ring looks like a sore eye. */
+export function createEyelidMark(contours: readonly Contour[]): ArtShape {
+  return {
+    contours,
+    fill: 'stretch',
+    stroke: 'stretchHalo',
+    strokeWidth: STROKE_WIDTH.halo,
+    opacity: 0.55,
+  };
+}
+
+export function createFrontEyelidMark({ closure }: EyePose): ArtShape {
+  const creaseHeight = interpolateNumber(CREASE_HEIGHT, UPPER_LID_HEIGHT, closure);
+  return createEyelidMark(createLidArea(creaseHeight, getLidHeight(closure)));
+}
+
+export function createFrontEyes({ closure, gaze }: EyePose): ArtShape[] {
+  const lidHeight = getLidHeight(closure);
+  const iris: Point = [gaze * GAZE_RANGE, interpolateNumber(-0.25, 0.5, closure)];
+  const lashRoot = getLidPoint(lidHeight, 0.9);
+  const lashes = createCurvePair([
+    lashRoot,
+    movePoint(lashRoot, interpolateNumber(-30, 25, closure), 0.8),
+  ]);
+  return [
+    createFill(createLidArea(lidHeight, LOWER_LID_HEIGHT), 'eyeWhite'),
+    createFill(createDiscs(iris, IRIS_RADIUS, lidHeight), 'iris'),
+    createFill(createDiscs(iris, IRIS_RADIUS * 0.62, lidHeight), 'outline'),
+    createFill(createDiscs(movePoint(iris, -45, 0.65), 0.32, lidHeight), 'eyeWhite'),
+    {
+      ...createLines([...createLidArea(lidHeight - LASH_THICKNESS, lidHeight), ...lashes]),
+      fill: 'outline',
+    },
+  ];
+}
