@@ -24,9 +24,10 @@ export const FRONT_PORTRAIT = {
   ],
   /** The shirt with the elbows lifted out to the sides. */
   raisedShirt: [
-    [0, 24.4], [4, 22.8], [6.6, 18.6, 0], [16, 21.4], [22, 25], [30.6, 36.2, 0], [21, 43.4, 0],
-    [16, 37.4, 0], [14.6, 56], [16.4, 76, 0], [0, 76, 0],
+    [0, 24.4], [4, 22.8], [6.6, 18.6, 0], [15, 21.2], [21, 24.6], [28.6, 33.4, 0], [19.4, 40.6, 0],
+    [15.8, 36.8, 0], [14.6, 56], [16.4, 76, 0], [0, 76, 0],
   ],
+  raisedHem: [[28.6, 33.4], [19.4, 40.6]],
 } satisfies Record<string, Anchor[]>;
 
 /** The character facing screen-right. */

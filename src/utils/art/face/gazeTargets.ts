@@ -1,6 +1,12 @@
 import { RAISED_THUMB, WINDOW_VIEW } from '../../../data/poses/eyes';
 import type { ArtShape, Point } from '../../../types/art';
-import { createCapsule, createClosedCurve, createEllipse, createOpenCurve } from '../contours';
+import {
+  createCapsule,
+  createClosedCurve,
+  createEllipse,
+  createOpenCurve,
+  createParabola,
+} from '../contours';
 import {
   createFill,
   createLines,
@@ -9,7 +15,6 @@ import {
   transformShapes,
 } from '../shapes';
 import { createTransform } from '../vector';
-import { createParabola } from './parabola';
 
 const WINDOW_FRAME_WIDTH = 5;
 const WINDOW_BAR_WIDTH = 3;

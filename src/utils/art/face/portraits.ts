@@ -1,9 +1,8 @@
 import { FRONT_PORTRAIT, PROFILE_PORTRAIT } from '../../../data/poses/eyes';
 import type { Anchor, ArtShape } from '../../../types/art';
-import { createClosedCurve, createEllipse, createOpenCurve } from '../contours';
+import { createClosedCurve, createEllipse, createOpenCurve, createParabola } from '../contours';
 import { createFill, createLines, createOutlinedShape, STROKE_WIDTH } from '../shapes';
 import { createEyelidMark } from './frontEyes';
-import { createParabola } from './parabola';
 import { createCurvePair, createSymmetricCurve } from './symmetry';
 
 // Every function returns shapes in head space.

@@ -1,7 +1,6 @@
 import type { HandPoint, HandPose } from '../../../data/poses/wrists';
 import type { Anchor, ArtShape, Contour, Point } from '../../../types/art';
-import { createCapsule, createClosedCurve, createOpenCurve } from '../contours';
-import { createParabola } from '../face/parabola';
+import { createCapsule, createClosedCurve, createOpenCurve, createParabola } from '../contours';
 import { createLines, STROKE_WIDTH } from '../shapes';
 import { clampNumber, interpolateNumber, interpolatePoint, movePoint, toRadians } from '../vector';
 import { getDepth, getHandScale, interpolateTriple, projectPoint } from './handSpace';

@@ -26,22 +26,22 @@ import { getElbow } from './palm';
 
 /** Returns the screen-left arm of the prayer stretch, from the hem of its sleeve to the fingertips. */
 function createPrayerArm(progress: number): ArtShape[] {
-  const wristY = interpolateNumber(178, 198, progress);
+  const wristY = interpolateNumber(178, 196, progress);
   const wrist: Point = [96, wristY];
-  const elbow = interpolatePoint([46, 200], [36, 196], progress);
+  const elbow = interpolatePoint([44, 191], [38, 187], progress);
   const forearm = createTransform(elbow, getAngle(elbow, wrist));
   const moveToWrist = (anchors: readonly Anchor[]): Anchor[] =>
     anchors.map(([x, y, smoothness]) => [ART_SIZE / 2 + x, wristY + y, smoothness]);
   const createPart = (anchors: readonly Anchor[]): Contour => createOpenCurve(moveToWrist(anchors));
   const arm = createOpenCurve([
-    [66, 172.4],
+    [70.2, 165.7],
     [...forearm([16, -12]), 0],
     forearm([52, -10]),
     ...moveToWrist(PRAYER_HAND.outline),
     forearm([24, 12.5]),
     forearm([-4, 11]),
     forearm([-10, -4]),
-    [47.4, 158.5],
+    [52.2, 151.6],
   ]);
   return [
     createOutlinedShape([createPart(PRAYER_HAND.thumb)], 'skinShade'),
