@@ -1,9 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { PermissionStatus, Reminders } from './reminders';
+import { REMINDER_NOTIFICATION_ID, type PermissionStatus, type Reminders } from './reminders';
 
-/** Scheduling under an existing identifier replaces it, so at most one reminder exists. */
-const REMINDER_ID = 'daily-stretch-reminder';
 const CHANNEL_ID = 'daily-reminder';
 
 /** `Reminders` on local notifications. It never requests a push token. */
@@ -18,22 +16,12 @@ export function createNotificationReminders(): Reminders {
     }),
   });
 
-  // On Android, a force stop or a revoked exact alarm permission ends the process and deletes the
-  // alarm but not the library's record of it. Only a schedule from this process is known to exist.
-  let isRecordReliable = Platform.OS !== 'android';
-
   return {
     requestPermission,
     getPermissionStatus,
-    async schedule(time) {
-      const notificationId = await scheduleReminder(time);
-      isRecordReliable = true;
-      return notificationId;
-    },
+    schedule: scheduleReminder,
     cancel: Notifications.cancelScheduledNotificationAsync,
-    async isReminderScheduled(notificationId) {
-      return isRecordReliable && (await hasScheduleRecord(notificationId));
-    },
+    isReminderScheduled,
     addResponseListener,
   };
 }
@@ -86,7 +74,7 @@ async function scheduleReminder(time: string): Promise<string> {
   const [hour, minute] = time.split(':');
   await createChannel();
   return Notifications.scheduleNotificationAsync({
-    identifier: REMINDER_ID,
+    identifier: REMINDER_NOTIFICATION_ID,
     content: { title: 'Uncrick', body: 'Time for a 4-minute stretch break', sound: true },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DAILY,
@@ -97,14 +85,18 @@ async function scheduleReminder(time: string): Promise<string> {
   });
 }
 
-async function hasScheduleRecord(notificationId: string): Promise<boolean> {
+/**
+ * Reads the library's record of the schedule. On Android, a force stop or a revoked exact alarm
+ * permission deletes the alarm but not this record; only scheduling again restores the alarm.
+ */
+async function isReminderScheduled(notificationId: string): Promise<boolean> {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
   return requests.some((request) => request.identifier === notificationId);
 }
 
 function addResponseListener(listener: () => void): () => void {
   function handleResponse(response: Notifications.NotificationResponse | null): void {
-    if (response?.notification.request.identifier === REMINDER_ID) {
+    if (response?.notification.request.identifier === REMINDER_NOTIFICATION_ID) {
       // The library retains the last response, which a later listener would report again.
       Notifications.clearLastNotificationResponse();
       listener();
