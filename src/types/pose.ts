@@ -25,11 +25,15 @@ export type ArmPose = LimbPose & {
   hand?: HandShape;
   /** Moves the thumb to the hand's clockwise side. */
   isHandFlipped?: boolean;
+  /** For the right arm of a front view: passes under the left arm and holds it from the front. */
+  isHooked?: boolean;
 };
 
 export type LegPose = LimbPose & {
   /** Upward bend of the toes, for a lifted heel. */
   toeBend?: number;
+  /** Foreshortening of the foot. */
+  footScale?: number;
   /** In a front view, draws the foot in profile with its toes away from or toward the midline. */
   toeDirection?: 'outward' | 'inward';
   /** In a front view, draws the leg behind the other one and a shade darker. */
@@ -53,6 +57,8 @@ export interface SideFigure extends BaseFigure {
   farArm?: ArmPose;
   nearLeg: LegPose;
   farLeg?: LegPose;
+  /** Draws the head over the near arm, which would otherwise hide the face. */
+  isHeadInFront?: boolean;
 }
 
 /** The figure from the front or back. A left limb is written mirrored: +x is away from the midline. */
@@ -79,6 +85,7 @@ export type SideArea =
   | 'nape'
   | 'shoulder'
   | 'chest'
+  | 'abdomen'
   | 'upperBack'
   | 'lowerBack'
   | 'spine'
@@ -127,6 +134,8 @@ interface ViewPose<View, Figure, Area> {
   motion: ArtMotion;
   /** Defaults to 0 for an alternating motion and to 1 otherwise. */
   stillProgress?: number;
+  /** Frames sampled for the animation, 9 by default. A limb should turn at most 20° between two. */
+  sampleCount?: number;
   /** `center` is the scene point in the middle of the view box. */
   camera: { center: Point; scale: number };
   props: readonly (readonly [kind: PropKind, x?: number])[];

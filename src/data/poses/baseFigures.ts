@@ -38,7 +38,7 @@ export const UPPER_BODY_FRONT: FrontFigure = {
 
 export const SEATED_FRONT: FrontFigure = {
   ...UPPER_BODY_FRONT,
-  leftLeg: { joint: [15, -42], target: [12, -5], tipAngle: 0 },
+  leftLeg: { joint: [12, -35], target: [11, -1], tipAngle: 0 },
 };
 
 export const STANDING_FRONT: FrontFigure = {

@@ -14,20 +14,20 @@ const SUPINE: SideFigure = {
   neckTilt: 8,
   headTilt: 4,
   shoulderShift: [180, 2],
-  nearArm: { target: [12, -2.6], hand: 'flat', tipAngle: 0 },
-  nearLeg: { target: [50, -7.6], tipAngle: 0 },
-  farLeg: { target: [57, -8], tipAngle: 0 },
+  nearArm: { joint: [-16, -2], target: [11, -1], hand: 'flat', tipAngle: 0 },
+  nearLeg: { target: [44, -7], tipAngle: 0 },
+  farLeg: { target: [50, -9], tipAngle: 0 },
 };
 
-const ALL_FOURS: SideFigure = {
+const PALM_ON_FLOOR = { hand: 'flat', tipAngle: 0 } as const;
+
+const KNEELING: SideFigure = {
   hip: [0, -51],
   spineTilts: [80, 80, 80],
   neckTilt: 0,
   headTilt: 0,
-  nearArm: { target: [45, -3], hand: 'flat', tipAngle: 0 },
-  farArm: { target: [52, -3.6], hand: 'flat', tipAngle: 0 },
+  nearArm: { ...PALM_ON_FLOOR, target: [65, -2] },
   nearLeg: { joint: [0, -6], target: [-43, -4.5], tipAngle: 166 },
-  farLeg: { joint: [6, -6.5], target: [-37, -5.5], tipAngle: 166 },
 };
 
 export const FLOOR_POSES: Record<string, Pose> = {
@@ -36,17 +36,33 @@ export const FLOOR_POSES: Record<string, Pose> = {
     motion: HOLD,
     isBarefoot: true,
     hasClosedEyes: true,
-    camera: { center: [0, -48], scale: 1.7 },
+    camera: { center: [0, -46], scale: 1.64 },
     props: [['matFront']],
     figure: {
       ...UPPER_BODY_FRONT,
-      hip: [0, -13],
+      hip: [0, -14],
       spineScale: 0.95,
-      leftArm: { target: [8, -4], hand: 'grip' },
+      leftArm: { joint: [23, -30], target: [14, -10], hand: 'grip', isHandFlipped: true },
     },
     keyframes: [
-      { leftLeg: { joint: [38, -36], target: [8, -2], toeDirection: 'outward', tipAngle: 85 } },
-      { leftLeg: { joint: [48, -14], target: [8, -1], toeDirection: 'outward', tipAngle: 90 } },
+      {
+        leftLeg: {
+          joint: [40, -35],
+          target: [7.6, -3],
+          toeDirection: 'outward',
+          tipAngle: 89,
+          footScale: 0.75,
+        },
+      },
+      {
+        leftLeg: {
+          joint: [47, -19],
+          target: [7.6, -3],
+          toeDirection: 'outward',
+          tipAngle: 90,
+          footScale: 0.75,
+        },
+      },
     ],
     areas: [
       ['left', 'innerThigh'],
@@ -58,28 +74,36 @@ export const FLOOR_POSES: Record<string, Pose> = {
     ...MAT_SCENE,
     motion: { kind: 'repeat', travelMs: 3000, holdMs: 700, restMs: 700 },
     stillProgress: 0,
-    camera: { center: [12, -36], scale: 1.38 },
-    figure: ALL_FOURS,
+    camera: { center: [17, -40], scale: 1.27 },
+    figure: { ...KNEELING, farLeg: { joint: [6, -8], target: [-37, -7], tipAngle: 166 } },
     keyframes: [
-      { spineTilts: [44, 82, 122], neckTilt: 8, headTilt: 8 },
-      { spineTilts: [108, 76, 52], neckTilt: -8, headTilt: -18 },
+      {
+        spineTilts: [28, 80, 120],
+        neckTilt: -2,
+        headTilt: -4,
+        nearArm: { ...PALM_ON_FLOOR, joint: [39.6, -32], target: [41, -2] },
+        farArm: { ...PALM_ON_FLOOR, joint: [43, -33], target: [48, -4] },
+      },
+      {
+        spineTilts: [110, 73, 45],
+        neckTilt: -4,
+        headTilt: -14,
+        nearArm: { ...PALM_ON_FLOOR, joint: [40.6, -28], target: [41, -2] },
+        farArm: { ...PALM_ON_FLOOR, joint: [44, -29], target: [48, -4] },
+      },
     ],
     areas: ['spine'],
-    arrow: { from: [134, 62], to: [134, 28] },
-    secondHalf: { areas: ['spine'], arrow: { from: [130, 36], to: [130, 70] } },
+    arrow: { from: [122, 68], to: [122, 32] },
+    secondHalf: { areas: ['spine'], arrow: { from: [122, 46], to: [122, 82] } },
   },
   'childs-pose': {
     ...MAT_SCENE,
     motion: { kind: 'hold', travelMs: 3000 },
-    camera: { center: [13, -24], scale: 1.42 },
-    figure: {
-      ...ALL_FOURS,
-      nearArm: { target: [68, -3], hand: 'flat', tipAngle: 0 },
-      farArm: undefined,
-      farLeg: undefined,
-    },
+    camera: { center: [11, -24], scale: 1.42 },
+    figure: { ...KNEELING, farArm: { ...PALM_ON_FLOOR, target: [66, -9] }, isHeadInFront: true },
     keyframes: [
-      { hip: [-4, -51], spineTilts: [90, 92, 94], shoulderShift: [-40, 0] },
+      { hip: [-15, -48], spineTilts: [92, 98, 102], neckTilt: -10, shoulderShift: [-40, 4] },
+      { hip: [-28, -41], spineTilts: [86, 102, 110], neckTilt: -16, shoulderShift: [-40, 4] },
       {
         hip: [-38, -27],
         spineTilts: [72, 100, 116],
@@ -94,60 +118,50 @@ export const FLOOR_POSES: Record<string, Pose> = {
   'pelvic-tilt': {
     ...MAT_SCENE,
     motion: { kind: 'repeat', travelMs: 1400, holdMs: 2000, restMs: 900 },
-    camera: { center: [-10, -24], scale: 1.3 },
+    camera: { center: [-12, -24], scale: 1.28 },
     figure: {
       ...SUPINE,
       shoulderShift: [0, 0],
-      nearArm: {
-        target: [13, -14],
-        space: 'pelvis',
-        hand: 'flat',
-        tipAngle: 0,
-        lengthScales: [0.7, 0.7],
-      },
+      nearArm: { joint: [-27, -12], target: [-15, -23], hand: 'flat', tipAngle: -6 },
     },
     keyframes: [
-      { spineTilts: [-66, -98, -106], neckTilt: 28 },
+      { hip: [0, -11], spineTilts: [-56, -98, -112], neckTilt: 36 },
       { hip: [0, -13], spineTilts: [-104, -90, -86], neckTilt: 6 },
     ],
     areas: ['lowerBack'],
-    arrow: { from: [108, 68], to: [108, 108] },
+    arrow: { from: [114, 66], to: [114, 106] },
   },
   'glute-bridge': {
     ...MAT_SCENE,
     motion: { kind: 'repeat', travelMs: 1800, holdMs: 1200, restMs: 700 },
-    camera: { center: [-12, -26], scale: 1.32 },
-    figure: {
-      ...SUPINE,
-      nearLeg: { target: [44, -7.6], tipAngle: 0 },
-      farLeg: { target: [50, -8], tipAngle: 0 },
-    },
-    keyframes: [{}, { hip: [-4, -35], spineTilts: [-116, -118, -112], neckTilt: 30 }],
+    camera: { center: [-14, -26], scale: 1.3 },
+    figure: SUPINE,
+    keyframes: [{}, { hip: [-5, -35], spineTilts: [-116, -122, -120], neckTilt: 46, headTilt: -2 }],
     areas: ['glute'],
     arrow: { from: [126, 84], to: [126, 46] },
   },
   'knee-to-chest': {
     ...MAT_SCENE,
     motion: HOLD,
-    camera: { center: [0, -22], scale: 1.17 },
+    camera: { center: [-9, -25], scale: 1.24 },
     figure: {
       ...SUPINE,
       shoulderShift: [0, 1],
-      nearArm: { target: [8, 3], space: 'nearShin', hand: 'grip' },
-      farArm: { target: [5, -3], space: 'nearShin', hand: 'grip', tipBend: 30 },
-      farLeg: { target: [87.7, -6], tipAngle: -62 },
+      nearArm: { target: [8, 8], space: 'nearShin', hand: 'grip', lengthScales: [0.85, 0.85] },
+      farArm: { target: [13, 3], space: 'nearShin', hand: 'grip' },
+      farLeg: { target: [60, -8], tipAngle: 0 },
     },
     keyframes: [
       { nearLeg: { angles: [-104, 10], tipBend: 25 } },
       { nearLeg: { angles: [-128, -2], tipBend: 30 } },
     ],
     areas: ['glute'],
-    arrow: { from: [126, 62], to: [76, 66], sweep: -45 },
+    arrow: { from: [134, 62], to: [84, 66], sweep: -45 },
   },
   'lying-figure-four': {
     ...MAT_SCENE,
     motion: HOLD,
-    camera: { center: [-22, -32], scale: 1.4 },
+    camera: { center: [-19, -34], scale: 1.3 },
     figure: {
       ...SUPINE,
       shoulderShift: [0, 1],
@@ -155,8 +169,8 @@ export const FLOOR_POSES: Record<string, Pose> = {
     },
     keyframes: [
       {
-        farLeg: { angles: [-80, 15], tipBend: 20 },
-        nearLeg: { joint: [-24, -44], target: [8, -50], tipBend: 0 },
+        farLeg: { angles: [-90, 10], tipBend: 20 },
+        nearLeg: { joint: [-27, -43], target: [2, -52], tipBend: 0 },
       },
       {
         farLeg: { angles: [-104, -5], tipBend: 20 },
@@ -164,26 +178,26 @@ export const FLOOR_POSES: Record<string, Pose> = {
       },
     ],
     areas: ['glute'],
-    arrow: { from: [130, 44], to: [82, 58], sweep: -45 },
+    arrow: { from: [126, 50], to: [78, 66], sweep: -45 },
   },
   'lying-twist': {
     view: 'front',
     motion: { kind: 'hold', travelMs: 3000 },
     isBarefoot: true,
     hasClosedEyes: true,
-    camera: { center: [0, -20], scale: 1.22 },
+    camera: { center: [0, -16], scale: 1.22 },
     props: [['matAbove']],
     figure: { ...UPPER_BODY_FRONT, hip: [0, 0], leftArm: { angles: [12, 8] } },
     keyframes: [
       {
         leftLeg: {
-          joint: [14, 22],
-          target: [9, 52],
+          joint: [28, 12],
+          target: [12, 46],
           toeDirection: 'outward',
           tipBend: 50,
           isFar: true,
         },
-        rightLeg: { joint: [2, 24], target: [6, 54], toeDirection: 'inward', tipBend: -50 },
+        rightLeg: { joint: [-16, 17], target: [0, 50], toeDirection: 'inward', tipBend: -50 },
       },
       {
         headTurn: 0.7,

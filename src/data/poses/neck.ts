@@ -11,8 +11,8 @@ const FRONT_CROP = {
 const SIDE_CROP = {
   view: 'side',
   camera: { center: [3, -114], scale: 2.8 },
-  props: [['chairSide']],
-  figure: { ...SEATED_SIDE, farLeg: undefined },
+  props: [],
+  figure: { ...SEATED_SIDE, nearArm: { angles: [88, 80] }, farLeg: undefined },
 } satisfies Partial<SidePose>;
 
 export const NECK_POSES: Record<string, Pose> = {
@@ -24,7 +24,7 @@ export const NECK_POSES: Record<string, Pose> = {
       { neckTilt: -6, headTilt: 11 },
     ],
     areas: ['nape'],
-    arrow: { from: [200, 112], to: [158, 112] },
+    arrow: { from: [212, 124], to: [170, 124] },
   },
   'side-neck-stretch': {
     ...FRONT_CROP,
@@ -32,22 +32,23 @@ export const NECK_POSES: Record<string, Pose> = {
     hasClosedEyes: true,
     keyframes: [{}, { neckTilt: -16, headTilt: -19 }],
     areas: [['right', 'neck']],
-    arrow: { from: [48, 72], to: [42, 126], sweep: -55 },
+    arrow: { from: [182, 84], to: [146, 34], sweep: -60 },
   },
   'neck-rotation': {
     ...FRONT_CROP,
     motion: HOLD,
     keyframes: [{}, { headTurn: -1 }],
     areas: [['right', 'neck']],
-    arrow: { from: [78, 108], to: [34, 88], sweep: 60 },
+    arrow: { from: [76, 96], to: [28, 94], sweep: 40 },
   },
   'chin-to-chest': {
     ...SIDE_CROP,
     motion: HOLD,
     hasClosedEyes: true,
-    keyframes: [{}, { spineTilts: [0, 0, 5], neckTilt: 28, headTilt: 16 }],
+    camera: { center: [9, -112], scale: 2.7 },
+    keyframes: [{}, { spineTilts: [0, 0, 3], neckTilt: 30, headTilt: 18 }],
     areas: ['nape'],
-    arrow: { from: [205, 84], to: [190, 146], sweep: 65 },
+    arrow: { from: [200, 96], to: [172, 160], sweep: 65 },
   },
   'diagonal-neck-stretch': {
     ...FRONT_CROP,
@@ -55,20 +56,18 @@ export const NECK_POSES: Record<string, Pose> = {
     hasClosedEyes: true,
     keyframes: [
       {},
-      { headTurn: -0.75 },
-      { headTurn: -0.8, headNod: 0.75, neckTilt: -16, headTilt: -12 },
+      { headTurn: -0.8 },
+      { headTurn: -0.9, headNod: 0.9, neckTilt: -22, headTilt: -12 },
     ],
-    areas: [
-      ['right', 'neck'],
-      ['right', 'trapezius'],
-    ],
-    arrow: { from: [56, 116], to: [34, 156] },
+    areas: [['right', 'neck']],
+    arrow: { from: [46, 108], to: [42, 158], sweep: -30 },
   },
   'half-neck-roll': {
     ...FRONT_CROP,
     motion: { kind: 'repeat', travelMs: 4000, holdMs: 500, restMs: 500 },
     stillProgress: 0.5,
     hasClosedEyes: true,
+    sampleCount: 13,
     keyframes: [
       { neckTilt: -16, headTilt: -18 },
       { neckTilt: -11, headTilt: -10, headNod: 0.75, headTurn: -0.2 },
@@ -80,6 +79,6 @@ export const NECK_POSES: Record<string, Pose> = {
       ['left', 'trapezius'],
       ['right', 'trapezius'],
     ],
-    arrow: { from: [44, 112], to: [196, 112], sweep: -150, isDoubleHeaded: true },
+    arrow: { from: [82, 132], to: [32, 90], sweep: 60, isPaired: true },
   },
 };

@@ -1,80 +1,83 @@
-import type { Pose } from '../../types/pose';
+import type { FrontFigure, Pose } from '../../types/pose';
 import { HOLD, SEATED_FRONT, SEATED_SIDE } from './baseFigures';
+
+/** Seated with the knees toward screen-right and the chest toward the viewer. */
+const SEATED_THREE_QUARTER: FrontFigure = {
+  ...SEATED_FRONT,
+  hip: [0, -50],
+  leftLeg: { joint: [-31, -48], target: [-29, -6], toeDirection: 'inward', tipAngle: 180 },
+  rightLeg: {
+    joint: [42, -51],
+    target: [42, -9],
+    toeDirection: 'outward',
+    tipAngle: 0,
+    isFar: true,
+  },
+};
 
 export const SEATED_BACK_POSES: Record<string, Pose> = {
   'upper-back-reach': {
     view: 'side',
     motion: HOLD,
     hasClosedEyes: true,
-    camera: { center: [28, -88], scale: 1.7 },
+    camera: { center: [24, -94], scale: 1.65 },
     props: [['chairSide', -4]],
     figure: SEATED_SIDE,
     keyframes: [
       {
-        nearArm: { target: [36, -90], hand: 'grip', tipAngle: -15 },
-        farArm: { target: [37, -93], hand: 'grip', tipAngle: -5 },
+        nearArm: { target: [36, -88], hand: 'grip', tipAngle: -15 },
+        farArm: { target: [37, -91], hand: 'grip', tipAngle: -5 },
       },
       {
-        spineTilts: [-12, 2, 32],
-        neckTilt: 8,
-        headTilt: -4,
+        spineTilts: [-18, 0, 36],
+        neckTilt: 0,
+        headTilt: -8,
         shoulderShift: [0, 3.5],
-        nearArm: { target: [66, -90], hand: 'grip', tipAngle: -5 },
-        farArm: { target: [67, -95], hand: 'grip', tipAngle: 15 },
+        nearArm: { target: [63, -86], hand: 'grip', tipAngle: -5 },
+        farArm: { target: [66, -90], hand: 'grip', tipAngle: 15 },
       },
     ],
     areas: ['upperBack'],
-    arrow: { from: [168, 86], to: [212, 86] },
+    arrow: { from: [166, 104], to: [210, 104] },
   },
   'overhead-reach': {
     view: 'front',
     motion: HOLD,
-    camera: { center: [0, -88], scale: 1.17 },
-    props: [['floor'], ['chairFront']],
-    figure: SEATED_FRONT,
+    camera: { center: [9, -85], scale: 1.15 },
+    props: [['floor'], ['chairSide', -7]],
+    figure: { ...SEATED_THREE_QUARTER, chestTurn: 15, headTurn: 0.45 },
     keyframes: [
-      { leftArm: { angles: [50, -60] } },
-      { shoulderOffset: [0, -3], spineScale: 1.03, leftArm: { angles: [-76, -90] } },
+      { leftArm: { angles: [30, -70] } },
+      { shoulderOffset: [0, -3], spineScale: 1.03, leftArm: { angles: [-74, -90] } },
     ],
     areas: [
       ['left', 'flank'],
       ['right', 'flank'],
     ],
-    arrow: { from: [172, 88], to: [172, 44] },
+    arrow: { from: [164, 88], to: [164, 42] },
   },
   'seated-twist': {
     view: 'front',
     motion: HOLD,
-    camera: { center: [10, -74], scale: 1.35 },
+    camera: { center: [6, -71], scale: 1.32 },
     props: [['floor'], ['chairSide', -7]],
-    figure: {
-      ...SEATED_FRONT,
-      hip: [0, -50],
-      leftLeg: { joint: [-36, -49], target: [-34, -7], toeDirection: 'inward', tipAngle: 180 },
-      rightLeg: {
-        joint: [44, -52],
-        target: [44, -9],
-        toeDirection: 'outward',
-        tipAngle: 0,
-        isFar: true,
-      },
-    },
+    figure: SEATED_THREE_QUARTER,
     keyframes: [
       {
         chestTurn: 42,
         headTurn: 1,
-        leftArm: { joint: [14, -66], target: [-8, -58], tipAngle: 170 },
-        rightArm: { joint: [20, -68], target: [36, -61], tipAngle: 20 },
+        leftArm: { joint: [20, -68], target: [16, -50], tipAngle: 95, hand: 'grip' },
+        rightArm: { joint: [20, -70], target: [33, -61], tipAngle: 25 },
       },
       {
-        chestTurn: -18,
+        chestTurn: -26,
         headTurn: -1,
-        leftArm: { joint: [38, -76], target: [28, -68], tipAngle: 130 },
-        rightArm: { joint: [19, -72], target: [24, -54], tipAngle: 70 },
+        leftArm: { joint: [33, -72], target: [24, -49], tipAngle: 100, hand: 'grip' },
+        rightArm: { joint: [20, -71], target: [15, -54], tipAngle: 115 },
       },
     ],
     areas: [['left', 'waist']],
-    arrow: { from: [86, 70], to: [46, 62], sweep: 80 },
+    arrow: { from: [82, 62], to: [38, 62], sweep: 60 },
   },
   'seated-cat-cow': {
     view: 'side',
@@ -87,11 +90,11 @@ export const SEATED_BACK_POSES: Record<string, Pose> = {
       nearArm: { target: [34, -10], space: 'nearThigh', hand: 'flat', tipAngle: 14 },
     },
     keyframes: [
-      { spineTilts: [20, 4, -22], neckTilt: 8, headTilt: -10 },
-      { spineTilts: [-24, 2, 42], neckTilt: 12, headTilt: 4 },
+      { spineTilts: [24, 6, -22], neckTilt: 8, headTilt: -10 },
+      { spineTilts: [-32, -2, 46], neckTilt: 8, headTilt: 0 },
     ],
     areas: ['spine'],
-    arrow: { from: [134, 102], to: [162, 72], sweep: -40 },
-    secondHalf: { areas: ['spine'], arrow: { from: [66, 92], to: [100, 52], sweep: 60 } },
+    arrow: { from: [136, 108], to: [162, 76], sweep: -40 },
+    secondHalf: { areas: ['spine'], arrow: { from: [66, 88], to: [100, 52], sweep: 60 } },
   },
 };

@@ -1,17 +1,25 @@
 import type { Pose } from '../../types/pose';
-import { HOLD, SEATED_SIDE, STANDING_FRONT, UPPER_BODY_FRONT } from './baseFigures';
+import { HOLD, SEATED_FRONT, SEATED_SIDE, STANDING_FRONT, UPPER_BODY_FRONT } from './baseFigures';
 
 export const SHOULDER_POSES: Record<string, Pose> = {
   'shoulder-rolls': {
     view: 'side',
     motion: { kind: 'cycle', travelMs: 3200 },
     stillProgress: 0.25,
-    camera: { center: [-6, -108], scale: 2.4 },
-    props: [['chairSide']],
-    figure: { ...SEATED_SIDE, nearArm: { angles: [90, 80] }, farLeg: undefined },
-    keyframes: [{ shoulderShift: [0, 3.4] }, { shoulderShift: [-360, 3.4] }],
+    camera: { center: [0, -93], scale: 1.85 },
+    props: [['chairSide', -2]],
+    figure: SEATED_SIDE,
+    hasClosedEyes: true,
+    sampleCount: 17,
+    keyframes: [
+      { shoulderShift: [0, 3.8], spineTilts: [0, 1, 4] },
+      { shoulderShift: [-90, 4.6] },
+      { shoulderShift: [-180, 3.4], spineTilts: [0, -1, -4] },
+      { shoulderShift: [-270, 3.4] },
+      { shoulderShift: [-360, 3.8], spineTilts: [0, 1, 4] },
+    ],
     areas: ['shoulder'],
-    arrow: { from: [88, 128], to: [62, 141], sweep: -285 },
+    arrow: { from: [90, 90], to: [72, 109], sweep: -285 },
   },
   'shoulder-shrugs': {
     view: 'front',
@@ -20,8 +28,8 @@ export const SHOULDER_POSES: Record<string, Pose> = {
     props: [],
     figure: UPPER_BODY_FRONT,
     keyframes: [
-      { shoulderOffset: [0, 0.5] },
-      { shoulderOffset: [-0.5, -7.5], leftArm: { angles: [79, 90] } },
+      { shoulderOffset: [0, 0.8] },
+      { shoulderOffset: [-0.3, -6.6], leftArm: { angles: [79, 90] } },
     ],
     areas: [
       ['left', 'trapezius'],
@@ -32,44 +40,62 @@ export const SHOULDER_POSES: Record<string, Pose> = {
   'cross-body-arm-stretch': {
     view: 'front',
     motion: HOLD,
-    camera: { center: [6, -108], scale: 2.1 },
+    camera: { center: [14, -108], scale: 2.05 },
     props: [],
-    figure: UPPER_BODY_FRONT,
+    figure: { ...SEATED_FRONT, chestTurn: 16 },
     keyframes: [
       {
-        leftArm: { angles: [135, 150], isHandFlipped: true },
-        rightArm: { angles: [86, 190], lengthScales: [0.9, 0.9], tipBend: 0 },
+        leftArm: { angles: [146, 156], lengthScales: [1.05, 0.9], isHandFlipped: true },
+        rightArm: {
+          joint: [21, -69],
+          target: [6, -73],
+          tipAngle: 225,
+          isHooked: true,
+          isHandFlipped: true,
+        },
       },
       {
-        leftArm: { angles: [168, 176], isHandFlipped: true },
-        rightArm: { angles: [92, 232], lengthScales: [0.95, 0.8], tipBend: 15 },
+        leftArm: { angles: [167, 174], lengthScales: [1.15, 0.9], isHandFlipped: true },
+        rightArm: {
+          joint: [22, -66],
+          target: [12, -83],
+          tipAngle: 248,
+          isHooked: true,
+          isHandFlipped: true,
+        },
       },
     ],
     areas: [['left', 'shoulder']],
-    arrow: { from: [166, 112], to: [212, 112] },
+    arrow: { from: [156, 118], to: [204, 118] },
   },
   'shoulder-blade-squeeze': {
     view: 'back',
     motion: { kind: 'repeat', travelMs: 1200, holdMs: 2000, restMs: 800 },
-    camera: { center: [0, -108], scale: 2.15 },
+    camera: { center: [0, -106], scale: 2.1 },
     props: [],
-    figure: UPPER_BODY_FRONT,
+    figure: SEATED_FRONT,
     keyframes: [
-      { shoulderOffset: [1, 0], leftArm: { angles: [62, -70], lengthScales: [1, 0.55] } },
-      { shoulderOffset: [-1.4, 0.5], leftArm: { angles: [72, -52], lengthScales: [0.95, 0.75] } },
+      {
+        shoulderOffset: [1.2, 0],
+        leftArm: { angles: [62, -52], lengthScales: [1, 0.5], hand: 'grip' },
+      },
+      {
+        shoulderOffset: [-1.4, 0.5],
+        leftArm: { angles: [76, -38], lengthScales: [0.95, 0.7], hand: 'grip' },
+      },
     ],
     areas: [
       ['left', 'shoulderBlade'],
       ['right', 'shoulderBlade'],
     ],
-    arrow: { from: [52, 108], to: [90, 108], isPaired: true },
+    arrow: { from: [32, 124], to: [66, 124], isPaired: true },
   },
   'chest-opener': {
     view: 'side',
     motion: HOLD,
     hasClosedEyes: true,
-    camera: { center: [-6, -94], scale: 1.75 },
-    props: [['chairSide', -14]],
+    camera: { center: [-8, -92], scale: 1.7 },
+    props: [['chairSide', -20]],
     figure: SEATED_SIDE,
     keyframes: [
       { shoulderShift: [180, 0], nearArm: { angles: [92, 84] }, farArm: { angles: [92, 84] } },
@@ -83,13 +109,13 @@ export const SHOULDER_POSES: Record<string, Pose> = {
       },
     ],
     areas: ['chest'],
-    arrow: { from: [166, 128], to: [196, 90], sweep: -40 },
+    arrow: { from: [172, 124], to: [200, 86], sweep: -40 },
   },
   'wall-slides': {
     view: 'front',
     motion: { kind: 'repeat', travelMs: 2200, holdMs: 400, restMs: 500 },
     stillProgress: 0,
-    camera: { center: [0, -140], scale: 1.35 },
+    camera: { center: [0, -148], scale: 1.42 },
     props: [['wallBehind']],
     figure: STANDING_FRONT,
     keyframes: [
@@ -100,6 +126,6 @@ export const SHOULDER_POSES: Record<string, Pose> = {
       ['left', 'shoulder'],
       ['right', 'shoulder'],
     ],
-    arrow: { from: [34, 124], to: [34, 78], isPaired: true },
+    arrow: { from: [30, 136], to: [30, 90], isPaired: true },
   },
 };

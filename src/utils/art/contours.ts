@@ -1,5 +1,13 @@
 import type { Anchor, Contour, Point } from '../../types/art';
-import { clampNumber, getAngle, getDistance, movePoint, toRadians, type Transform } from './vector';
+import {
+  clampNumber,
+  getAngle,
+  getDistance,
+  interpolatePoint,
+  movePoint,
+  toRadians,
+  type Transform,
+} from './vector';
 
 /** Length of a Bézier handle as a fraction of its segment's chord. */
 const HANDLE_RATIO = 0.35;
@@ -45,6 +53,21 @@ export function createClosedCurve(anchors: readonly Anchor[]): Contour {
 /** Returns a smooth open contour through `anchors`. Two anchors make a straight line. */
 export function createOpenCurve(anchors: readonly Anchor[]): Contour {
   return createSpline(anchors, false);
+}
+
+/** Returns the open parabola through three `points`, which curves evenly up to both ends. */
+export function createParabola(points: readonly Anchor[]): Contour {
+  const [start = [0, 0] as const, middle = start, end = middle] = points;
+  const control = interpolatePoint(interpolatePoint(start, end, 0.5), middle, 2);
+  return {
+    points: [
+      [start[0], start[1]],
+      interpolatePoint(start, control, 2 / 3),
+      interpolatePoint(end, control, 2 / 3),
+      [end[0], end[1]],
+    ],
+    isClosed: false,
+  };
 }
 
 /** Returns the points of a circular arc from `startAngle` to `endAngle`, as `segmentCount` Béziers. */

@@ -1,5 +1,5 @@
 import type { ArtColor } from '../../constants/artColors';
-import type { ArtShape, Contour, Point } from '../../types/art';
+import type { Anchor, ArtShape, Contour, Point } from '../../types/art';
 import { createClosedCurve, createOpenCurve, orientClockwise, transformContour } from './contours';
 import { getAngle, interpolatePoint, movePoint, type Transform } from './vector';
 
@@ -57,6 +57,30 @@ function createArrowhead(pointsFromTip: readonly Point[]): Contour {
   ]);
 }
 
+/** Returns the mark of a stretched area: a band along `centerLine` that tapers to both ends. */
+export function createStretchBand(
+  centerLine: readonly Point[],
+  width: number,
+  opacity = 1,
+): ArtShape {
+  const traceSide = (points: readonly Point[]): Anchor[] =>
+    points.slice(0, -1).map((point, index) => {
+      const [previous, next] = [points[index - 1], points[index + 1]];
+      return previous && next
+        ? movePoint(point, getAngle(previous, next) - 90, width / 2)
+        : [point[0], point[1], 0];
+    });
+  return {
+    contours: [
+      createClosedCurve([...traceSide(centerLine), ...traceSide([...centerLine].reverse())]),
+    ],
+    fill: 'stretch',
+    stroke: 'stretchHalo',
+    strokeWidth: STROKE_WIDTH.halo,
+    opacity,
+  };
+}
+
 /** Returns the mark of a stretched area: a spindle from `start` to `end`, `width` wide at `middle`. */
 export function createStretchMark(
   start: Point,
@@ -65,20 +89,7 @@ export function createStretchMark(
   width: number,
   opacity = 1,
 ): ArtShape {
-  const normal = getAngle(start, end) + 90;
-  const spindle = createClosedCurve([
-    [start[0], start[1], 0],
-    movePoint(middle, normal, -width / 2),
-    [end[0], end[1], 0],
-    movePoint(middle, normal, width / 2),
-  ]);
-  return {
-    contours: [spindle],
-    fill: 'stretch',
-    stroke: 'stretchHalo',
-    strokeWidth: STROKE_WIDTH.halo,
-    opacity,
-  };
+  return createStretchBand([start, middle, end], width, opacity);
 }
 
 export function transformShapes(shapes: readonly ArtShape[], transform: Transform): ArtShape[] {

@@ -1,16 +1,17 @@
 import type { Anchor, ArtShape } from '../../../types/art';
 import type { ArmPose, HandShape } from '../../../types/pose';
 import { createOpenCurve } from '../contours';
-import { createOutlinedShape } from '../shapes';
-import { createTransform, movePoint } from '../vector';
-import { reverseAnchors, transformAnchors } from './anchors';
+import { createLines, createOutlinedShape } from '../shapes';
+import { createTransform } from '../vector';
+import { createCorner, reverseAnchors, transformAnchors } from './anchors';
+import type { MarkGeometry } from './figureStyle';
 import { type BoneProfile, traceEdge } from './limbEdges';
 import type { Limb } from './skeleton';
 
 // prettier-ignore
 const ARM_PROFILES: readonly BoneProfile[] = [
-  { widths: [[0.35, 4.7, 4.7], [0.7, 4.3, 4.3]] },
-  { jointRadii: [3.6, 3.8], widths: [[0.27, 4.1, 4], [0.72, 2.9, 2.9]] },
+  { widths: [[0.35, 4.5, 4.5], [0.7, 4.1, 4.1]] },
+  { jointRadii: [3.5, 3.6], widths: [[0.27, 3.8, 3.8], [0.72, 2.9, 2.9]] },
   { jointRadii: [2.4, 2.4], widths: [] },
 ];
 
@@ -22,7 +23,8 @@ const HAND_OUTLINES: Record<HandShape, readonly Anchor[]> = {
     [17, 0.4], [14.2, 2.8], [8.5, 3.7], [4.5, 3.3],
   ],
   flat: [
-    [5, -2.9], [9.5, -2], [14.5, -0.7], [17, 1], [15.6, 2.5], [10, 2.6], [4.5, 2.8],
+    [5, -3.4], [9.5, -3], [14.5, -1.3], [17, 0.8], [15.6, 2.3], [9, 2.2, 0], [10.6, 3.8], [9.2, 4.9],
+    [4.2, 3.7],
   ],
   grip: [
     [4, -3.9], [7, -5.7], [9.6, -5.6], [9.3, -3.7, 0], [12, -3], [13.3, 0], [12, 3.3],
@@ -30,30 +32,53 @@ const HAND_OUTLINES: Record<HandShape, readonly Anchor[]> = {
   ],
 };
 
-/** Returns the skin of an arm and its hand as one contour, open under the sleeve. */
-export function buildArm(arm: Limb, pose: ArmPose, isFar = false): ArtShape {
+/** Lines between the fingers. */
+// prettier-ignore
+const FINGER_LINES: Record<HandShape, readonly (readonly Anchor[])[]> = {
+  open: [[[11.4, -1], [15.8, -0.7]], [[11, 1.2], [14.6, 1.3]]],
+  flat: [],
+  grip: [[[9.4, -1], [12.3, -0.9]], [[9.2, 1.5], [11.9, 1.5]]],
+};
+
+/** Anchors of an arm's edge above the forearm: two on the upper arm and three at the elbow. */
+const UPPER_ARM_ANCHOR_COUNT = 5;
+
+function traceArm(arm: Limb, pose: ArmPose): { outline: Anchor[]; fingers: ArtShape[] } {
+  const { hand = 'open', isHandFlipped } = pose;
   const handAngle = pose.tipAngle ?? arm.lowerAngle + (pose.tipBend ?? 0);
-  const points = [arm.root, arm.joint, arm.end, movePoint(arm.end, handAngle, 1)];
-  const hand = transformAnchors(
-    HAND_OUTLINES[pose.hand ?? 'open'],
-    createTransform(arm.end, handAngle, 1, pose.isHandFlipped ? -1 : 1),
-  );
-  const contour = createOpenCurve([
-    ...traceEdge(points, ARM_PROFILES, 'front'),
-    ...(pose.isHandFlipped ? reverseAnchors(hand) : hand),
-    ...reverseAnchors(traceEdge(points, ARM_PROFILES, 'back')),
-  ]);
-  return createOutlinedShape([contour], isFar ? 'skinShade' : 'skin');
+  const wrist = createTransform(arm.end, handAngle, 1, isHandFlipped ? -1 : 1);
+  const points = [arm.root, arm.joint, arm.end, wrist([1, 0])];
+  const handOutline = transformAnchors(HAND_OUTLINES[hand], wrist);
+  const fingerLines = FINGER_LINES[hand].map((line) => createOpenCurve(line.map(wrist)));
+  return {
+    outline: [
+      ...traceEdge(points, ARM_PROFILES, 'front'),
+      ...(isHandFlipped ? reverseAnchors(handOutline) : handOutline),
+      ...reverseAnchors(traceEdge(points, ARM_PROFILES, 'back')),
+    ],
+    fingers: fingerLines.length > 0 ? [createLines(fingerLines, 'skinShade')] : [],
+  };
+}
+
+/** Returns the skin of an arm and its hand as one contour, open under the sleeve. */
+export function buildArm(arm: Limb, pose: ArmPose, isFar = false): ArtShape[] {
+  const { outline, fingers } = traceArm(arm, pose);
+  const skin = createOutlinedShape([createOpenCurve(outline)], isFar ? 'skinShade' : 'skin');
+  return isFar ? [skin] : [skin, ...fingers];
+}
+
+/** Returns the arm below the elbow, to draw again over a limb that the upper arm passes under. */
+export function buildForearm(arm: Limb, pose: ArmPose): ArtShape[] {
+  const { outline, fingers } = traceArm(arm, pose);
+  const forearm = outline.slice(UPPER_ARM_ANCHOR_COUNT, -UPPER_ARM_ANCHOR_COUNT);
+  return [createOutlinedShape([createOpenCurve(forearm)], 'skin'), ...fingers];
 }
 
 /** Returns the anchors of a sleeve's cuff, from the arm's front edge to its back edge. */
-export function traceCuff(arm: Limb): Anchor[] {
-  return transformAnchors(
-    [
-      [15, -5.7, 0],
-      [15.5, 0],
-      [15, 5.7, 0],
-    ],
-    arm.upper,
-  );
+export function traceCuff({ upper }: Limb): Anchor[] {
+  return [createCorner(upper([14, -5.4])), upper([14.7, 0]), createCorner(upper([14.6, 5.4]))];
+}
+
+export function getShoulderMark({ upper }: Limb): MarkGeometry {
+  return [5.6, upper([-3.8, 0]), upper([0.4, 0]), upper([5.6, 0]), upper([12, 0])];
 }

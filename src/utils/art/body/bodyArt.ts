@@ -7,7 +7,7 @@ import { STANDING_POSES } from '../../../data/poses/standing';
 import type { ArtDefinition, ArtShape } from '../../../types/art';
 import type { Pose } from '../../../types/pose';
 import { ART_SIZE, transformShapes } from '../shapes';
-import { clampNumber, createTransform, interpolateNumber } from '../vector';
+import { clampNumber, createTransform } from '../vector';
 import type { FigureStyle } from './figureStyle';
 import { buildFrontFigure } from './frontFigure';
 import { interpolateFigure } from './keyframes';
@@ -15,8 +15,7 @@ import { buildPoseArrow } from './poseArrow';
 import { buildProp } from './props';
 import { buildSideFigure } from './sideFigure';
 
-/** Opacity of a stretched area's mark in the frame furthest from the still frame. */
-const RELAXED_MARK_OPACITY = 0.15;
+const DEFAULT_SAMPLE_COUNT = 9;
 
 function getStillProgress(pose: Pose): number {
   return pose.stillProgress ?? (pose.motion.kind === 'alternate' ? 0 : 1);
@@ -27,10 +26,11 @@ function getFirstHalfOpacity(progress: number): number {
   return clampNumber((0.5 - progress) * 4, 0, 1);
 }
 
+/** A mark is opaque in the still frame and fades as the figure leaves it. */
 function getMarkOpacity(pose: Pose, progress: number): number {
   if (pose.secondHalf) return getFirstHalfOpacity(progress);
   if (pose.motion.kind === 'cycle') return 1;
-  return interpolateNumber(1, RELAXED_MARK_OPACITY, Math.abs(progress - getStillProgress(pose)));
+  return 1 - (progress - getStillProgress(pose)) ** 2;
 }
 
 function buildFigure(pose: Pose, progress: number): ArtShape[] {
@@ -71,8 +71,9 @@ function buildPoseFrame(pose: Pose, progress: number): ArtShape[] {
   );
   const props = pose.props.flatMap(([kind, x]) => buildProp(kind, x));
   return [
-    ...transformShapes([...props, ...buildFigure(pose, progress)], camera),
+    ...transformShapes(props, camera),
     ...buildArrows(pose, progress),
+    ...transformShapes(buildFigure(pose, progress), camera),
   ];
 }
 
@@ -80,6 +81,7 @@ function createPoseArt(pose: Pose): ArtDefinition {
   return {
     motion: pose.motion,
     stillProgress: getStillProgress(pose),
+    keyframeCount: pose.sampleCount ?? DEFAULT_SAMPLE_COUNT,
     buildFrame: (progress) => buildPoseFrame(pose, progress),
   };
 }

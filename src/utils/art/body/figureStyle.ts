@@ -1,5 +1,5 @@
 import type { ArtShape, Point } from '../../../types/art';
-import { createStretchMark } from '../shapes';
+import { createStretchBand } from '../shapes';
 
 export interface FigureStyle<Area> {
   isBarefoot: boolean;
@@ -7,7 +7,7 @@ export interface FigureStyle<Area> {
   marks: readonly { area: Area; opacity: number }[];
 }
 
-export type MarkGeometry = readonly [start: Point, middle: Point, end: Point, width: number];
+export type MarkGeometry = readonly [width: number, ...centerLine: Point[]];
 
 /** Returns those of `style.marks` that belong to one layer, whose areas `geometryByArea` lists. */
 export function buildMarks<Area extends string>(
@@ -16,6 +16,8 @@ export function buildMarks<Area extends string>(
 ): ArtShape[] {
   return style.marks.flatMap(({ area, opacity }) => {
     const geometry: MarkGeometry | undefined = geometryByArea[area];
-    return geometry ? [createStretchMark(...geometry, opacity)] : [];
+    if (!geometry) return [];
+    const [width, ...centerLine] = geometry;
+    return [createStretchBand(centerLine, width, opacity)];
   });
 }

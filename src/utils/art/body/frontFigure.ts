@@ -1,13 +1,28 @@
 import type { Anchor, ArtShape } from '../../../types/art';
 import type { FrontArea, FrontFigure, HalfArea } from '../../../types/pose';
-import { createClosedCurve } from '../contours';
-import { createOutlinedShape, transformShapes } from '../shapes';
+import {
+  createClosedCurve,
+  createEllipse,
+  createOpenCurve,
+  createParabola,
+  transformContour,
+} from '../contours';
+import {
+  createFill,
+  createLines,
+  createOutlinedShape,
+  STROKE_WIDTH,
+  transformShapes,
+} from '../shapes';
 import { toRadians, type Transform } from '../vector';
 import { reverseAnchors, transformAnchors } from './anchors';
 import type { FigureStyle } from './figureStyle';
-import { buildFigureHalf } from './frontHalf';
+import { buildFigureHalf, type FigureHalf } from './frontHalf';
 import { buildBackHead, buildFrontHead } from './frontHead';
 import { solveSpine } from './skeleton';
+
+/** Above 1, so that the neckline is a round scoop and not a V. */
+const NECKLINE_SMOOTHNESS = 1.7;
 
 const mirrorPoint: Transform = (point) => [-point[0], point[1]];
 
@@ -34,6 +49,27 @@ function traceLeftEdge(edge: readonly Anchor[]): Anchor[] {
   return reverseAnchors(transformAnchors(edge, mirrorPoint));
 }
 
+/** The shirt has no outline across the shoulders, where the sleeves continue it. */
+function buildShirt(
+  left: FigureHalf,
+  right: FigureHalf,
+  neckline: Anchor,
+  hemline: Anchor,
+): ArtShape[] {
+  const top = [...traceLeftEdge(left.shoulderEdge), neckline, ...right.shoulderEdge];
+  const body = [...right.sideEdge, hemline, ...traceLeftEdge(left.sideEdge)];
+  const fill = createClosedCurve([
+    ...top,
+    right.shoulder,
+    ...body,
+    ...traceLeftEdge([left.shoulder]),
+  ]);
+  return [
+    createFill([fill], 'shirt'),
+    createLines([top, body].map(createOpenCurve), 'outline', STROKE_WIDTH.outline),
+  ];
+}
+
 /** Returns the shapes of `figure` in scene units, back to front. */
 export function buildFrontFigure(
   figure: FrontFigure,
@@ -51,18 +87,31 @@ export function buildFrontFigure(
     getHalfStyle(style, 'right'),
   );
 
-  const { hem, collar, head } = solveSpine(figure, figure.spineScale);
-  const neckline = collar([5 * Math.sin(toRadians(figure.chestTurn)), isBackView ? 1.2 : 5]);
+  const spine = solveSpine(figure, figure.spineScale);
+  const necklineX = 5 * Math.sin(toRadians(figure.chestTurn));
+  const necklineY = isBackView ? 1.2 : 5;
+  const neckline = spine.collar([necklineX, necklineY]);
+  const collarSeam = createOpenCurve(
+    transformAnchors(
+      [
+        [-8.6, 1],
+        [necklineX, necklineY + 1.9, NECKLINE_SMOOTHNESS],
+        [8.6, 1],
+      ],
+      spine.collar,
+    ),
+  );
+  const fold = createParabola([
+    spine.waist([10, 3]),
+    spine.waist([5, 5.6]),
+    spine.waist([-1, 6.4]),
+  ]);
   const pelvis = createClosedCurve([...right.pelvisEdge, ...traceLeftEdge(left.pelvisEdge)]);
   const neck = createClosedCurve([...right.neckEdge, ...traceLeftEdge(left.neckEdge)]);
-  const shirt = createClosedCurve([
-    neckline,
-    ...right.shirtEdge,
-    hem([0, 3]),
-    ...traceLeftEdge(left.shirtEdge),
-  ]);
+  const chinShadow = transformContour(createEllipse([0, -0.4], 4.3, 4.6), spine.neck);
   const legs = [right.leg, transformShapes(left.leg, mirrorPoint)];
-  const headShapes = isBackView
+  const arms = [transformShapes(left.arm, mirrorPoint), right.arm];
+  const head = isBackView
     ? buildBackHead()
     : buildFrontHead(figure.headTurn, figure.headNod, style.hasClosedEyes);
 
@@ -70,12 +119,13 @@ export function buildFrontFigure(
     createOutlinedShape([pelvis], 'trousers'),
     ...(leftLeg?.isFar ? legs.reverse() : legs).flat(),
     createOutlinedShape([neck], 'skin'),
-    createOutlinedShape([shirt], 'shirt'),
+    ...(isBackView ? [] : [createFill([chinShadow], 'skinShade')]),
+    ...buildShirt(left, right, [...neckline, NECKLINE_SMOOTHNESS], spine.hem([0, 3])),
+    createLines([collarSeam, fold], 'shirtShade'),
     ...transformShapes(left.torsoDetails, mirrorPoint),
     ...right.torsoDetails,
-    ...transformShapes([...left.arm, ...left.shoulderMarks], mirrorPoint),
-    ...right.arm,
-    ...right.shoulderMarks,
-    ...transformShapes(headShapes, head),
+    ...(rightArm.isHooked ? arms.reverse() : arms).flat(),
+    ...right.hookedForearm,
+    ...transformShapes(head, spine.head),
   ];
 }

@@ -1,10 +1,10 @@
 import type { Anchor, ArtShape, Point } from '../../../types/art';
 import type { ArmPose, FrontFigure, HalfArea, LegPose } from '../../../types/pose';
-import { createOpenCurve } from '../contours';
+import { createOpenCurve, createParabola } from '../contours';
 import { createLines, createOutlinedShape } from '../shapes';
 import { clampNumber, interpolatePoint, movePoint, normalizeAngle, toRadians } from '../vector';
 import { createCorner } from './anchors';
-import { buildArm, traceCuff } from './arms';
+import { buildArm, buildForearm, getShoulderMark, traceCuff } from './arms';
 import { buildMarks, type FigureStyle } from './figureStyle';
 import { buildFoot, traceTrouserLeg } from './legs';
 import type { BoneProfile } from './limbEdges';
@@ -14,12 +14,12 @@ import { ARM_LENGTHS, LEG_LENGTHS, type Limb, solveLimb, solveSpine, type Spine 
 // prettier-ignore
 const LEG_PROFILES: readonly BoneProfile[] = [
   { widths: [[0.3, 6.4, 6]] },
-  { jointRadii: [9.6, 8.4], widths: [[0.22, 9.6, 8.6], [0.7, 7.6, 7]] },
-  { jointRadii: [6.2, 5.8], widths: [[0.3, 6.2, 5.7], [0.62, 4.6, 4.4], [0.86, 3.7, 3.7]] },
+  { jointRadii: [9.4, 8.4], widths: [[0.22, 9.7, 8.6], [0.7, 7.6, 7]] },
+  { jointRadii: [6.6, 5.9], widths: [[0.3, 6.2, 5.7], [0.62, 4.6, 4.4], [0.86, 3.7, 3.7]] },
 ];
 /** Anchors of a leg's inner edge that lie inside the pelvis: one at the waist and three at the hip. */
 const HIDDEN_ANCHOR_COUNT = 4;
-const SHOULDER_RADIUS = 5.9;
+const SHOULDER_RADIUS = 5.5;
 /** Direction from the shoulder joint to where the slope of the shoulder meets its round cap. */
 const SHOULDER_CAP_ANGLE = -72;
 const TOE_FACINGS = { outward: 1, inward: -1 } as const;
@@ -34,18 +34,26 @@ export interface HalfPose {
 /** The screen-right half of a figure. Each edge runs from top to bottom. */
 export interface FigureHalf {
   neckEdge: Anchor[];
-  shirtEdge: Anchor[];
+  /** From the neckline to where the sleeve takes over the outline. */
+  shoulderEdge: Anchor[];
+  /** Lies under the sleeve, between `shoulderEdge` and `sideEdge`. */
+  shoulder: Anchor;
+  sideEdge: Anchor[];
   pelvisEdge: Anchor[];
   leg: ArtShape[];
   torsoDetails: ArtShape[];
   arm: ArtShape[];
-  shoulderMarks: ArtShape[];
+  hookedForearm: ArtShape[];
+}
+
+/** Returns the upper arm's angle to the chest: -90 overhead, 90 hanging down, 180 across the body. */
+function getArmAngle(arm: Limb, chestTilt: number): number {
+  return normalizeAngle(arm.upperAngle - chestTilt - 45) + 45;
 }
 
 /** The sleeve starts on the slope of the shoulder and ends at the armpit, and is open between. */
 function buildSleeve(arm: Limb, slope: Point, armpit: Point, chestTilt: number): ArtShape {
-  // From -90 overhead, through 90 hanging down, to 180 across the chest.
-  const armAngle = normalizeAngle(arm.upperAngle - chestTilt - 45) + 45;
+  const armAngle = getArmAngle(arm, chestTilt);
   const outerAngle = armAngle - 90;
   const capSweep = Math.max(0, outerAngle - SHOULDER_CAP_ANGLE);
   const creaseLength = clampNumber((SHOULDER_CAP_ANGLE - outerAngle) / 16, 0, 6);
@@ -56,13 +64,14 @@ function buildSleeve(arm: Limb, slope: Point, armpit: Point, chestTilt: number):
       creaseLength + index * 0.6,
     ),
   );
-  const crossRatio = clampNumber((armAngle - 90) / 30, 0, 1);
+  // A lowered arm covers the armpit, so its sleeve ends on its own edge instead.
+  const overlapRatio = clampNumber((armAngle - 45) / 20, 0, 1);
   const contour = createOpenCurve([
     slope,
     ...cap,
     ...traceCuff(arm),
-    arm.upper([11, 5.7]),
-    interpolatePoint(armpit, arm.upper([5, 5.6]), crossRatio),
+    arm.upper([10, 5.4]),
+    interpolatePoint(armpit, arm.upper([6, 5.1]), overlapRatio),
   ]);
   return createOutlinedShape([contour], 'shirt');
 }
@@ -80,8 +89,8 @@ function buildLeg(spine: Spine, pose: LegPose, style: FigureStyle<HalfArea>): Ar
       isFar ? 'trousersShade' : 'trousers',
     ),
     ...buildMarks(style, {
-      outerHip: [upper([1, -3.6]), upper([11, -4]), upper([24, -3.4]), 5.4],
-      innerThigh: [upper([3, 2]), upper([16, 0]), upper([31, -1]), 5.4],
+      outerHip: [5.4, upper([-1, -3.6]), upper([6, -4]), upper([14, -3.6]), upper([23, -3])],
+      innerThigh: [5, upper([6, 1]), upper([15, -0.6]), upper([25, -1.4]), upper([36, -1.4])],
     }),
   ];
 }
@@ -92,48 +101,56 @@ export function buildFigureHalf(pose: HalfPose, style: FigureStyle<HalfArea>): F
   const { pelvis, hem, waist, ribs, bust, chest, collar, neck, head } = spine;
   const widthScale = Math.cos(toRadians(figure.chestTurn));
   const [offsetX, offsetY] = figure.shoulderOffset;
-  const shoulder = chest([16 * widthScale + offsetX, offsetY]);
+  const shoulderX = 15.4 * widthScale + offsetX;
+  const shoulder = chest([shoulderX, offsetY + 0.6]);
   const arm = solveLimb(shoulder, pose.arm, ARM_LENGTHS, 1);
 
-  const neckline = collar([7, -0.6 + offsetY * 0.2]);
-  const slope = interpolatePoint(neckline, chest([16 * widthScale, offsetY - 5.9]), 0.3);
-  const armpit = bust([8 + 6 * widthScale + offsetX / 2, offsetY / 2]);
+  const neckline = collar([7, -0.4 + offsetY * 0.25]);
+  const slope = interpolatePoint(neckline, chest([shoulderX, offsetY - 5]), 0.3);
+  // An arm across the chest uncovers the side of the torso up to the shoulder.
+  const armpitLift = clampNumber((getArmAngle(arm, figure.spineTilts[2]) - 100) / 8, 0, 5);
+  const armpit = bust([7.6 + 6 * widthScale + offsetX / 2, offsetY / 2 - armpitLift]);
   const bladeX = 7.5 + offsetX * 1.3;
-  const fold = pose.isBackView
-    ? [chest([bladeX + 1, -1]), chest([bladeX - 0.6, 6]), bust([bladeX + 3, 4])]
-    : [bust([11.4 * widthScale, 2.6]), bust([8.6 * widthScale, 4.8]), bust([5 * widthScale, 5])];
+  const blade = createParabola([
+    chest([bladeX + 1, -1]),
+    chest([bladeX - 0.6, 6]),
+    bust([bladeX + 3, 4]),
+  ]);
 
   return {
-    neckEdge: [head([5.2, 6]), neck([4.7, 0.5]), collar([7.4, -0.2]), createCorner(collar([7, 9]))],
-    shirtEdge: [
-      createCorner(neckline),
-      createCorner(slope),
-      createCorner(shoulder),
+    neckEdge: [head([5.2, 6]), neck([4.6, 0.5]), collar([7.2, -0.2]), createCorner(collar([7, 9]))],
+    shoulderEdge: [createCorner(neckline), createCorner(slope)],
+    shoulder: createCorner(chest([shoulderX + 1, offsetY - 2])),
+    sideEdge: [
       createCorner(armpit),
-      ribs([8 + 5.4 * widthScale, 0]),
-      waist([13.4, -1]),
-      createCorner(hem([16.6, 1])),
+      ribs([7.6 + 5.2 * widthScale, 0]),
+      waist([12.8, -1]),
+      createCorner(hem([16.4, 1])),
     ],
     pelvisEdge: [hem([14, -1]), pelvis([14, 4]), pelvis([6, 9.4])],
     leg: pose.leg ? buildLeg(spine, pose.leg, style) : [],
     torsoDetails: [
-      createLines([createOpenCurve(fold)], 'shirtShade'),
+      ...(pose.isBackView ? [createLines([blade], 'shirtShade')] : []),
       ...buildMarks(style, {
-        shoulderBlade: [chest([2.4, -3]), chest([1.9, 5]), bust([2.4, 6]), 2.8],
-        flank: [bust([10, -3]), ribs([9, 3]), hem([11.6, -1]), 5],
-        waist: [bust([9, 4]), waist([3, -4]), hem([-9, -2]), 5.6],
+        shoulderBlade: [2.4, chest([3.6, -4]), chest([2.5, 2]), bust([2.5, 0]), bust([4.4, 7])],
+        flank: [4.6, bust([10.6, -6]), bust([9, 4]), ribs([8.6, 6]), hem([11.6, -1])],
+        waist: [5, bust([8, 3]), ribs([4.4, 3]), waist([-2, 1]), hem([-10, -2])],
       }),
     ],
-    arm: [buildArm(arm, pose.arm), buildSleeve(arm, slope, armpit, figure.spineTilts[2])],
-    shoulderMarks: buildMarks(style, {
-      neck: [head([3, 10]), collar([3.6, -0.6]), chest([16, offsetY - 3]), 3.2],
-      trapezius: [
-        collar([7.6, 2]),
-        interpolatePoint(collar([8, 1.6]), shoulder, 0.5),
-        chest([19, offsetY - 1]),
-        3.8,
-      ],
-      shoulder: [arm.upper([-3.6, 0]), arm.upper([3, 0]), arm.upper([13, 0]), 6],
-    }),
+    arm: [
+      ...buildArm(arm, pose.arm),
+      buildSleeve(arm, slope, armpit, figure.spineTilts[2]),
+      ...buildMarks(style, {
+        neck: [2.8, head([3.2, 9]), neck([2.6, 2.4]), collar([7.4, 3]), chest([17, offsetY - 2])],
+        trapezius: [
+          3.8,
+          collar([7.6, 2.4 + offsetY / 4]),
+          chest([13.4, offsetY * 0.7 - 2.8]),
+          chest([19, offsetY]),
+        ],
+        shoulder: getShoulderMark(arm),
+      }),
+    ],
+    hookedForearm: pose.arm.isHooked ? buildForearm(arm, pose.arm) : [],
   };
 }

@@ -1,7 +1,7 @@
 import type { Anchor, ArtShape, Contour, Point } from '../../../types/art';
-import { createClosedCurve, createEllipse, createOpenCurve } from '../contours';
+import { createClosedCurve, createEllipse, createParabola } from '../contours';
 import { createFill, createLines, createOutlinedShape } from '../shapes';
-import { interpolateNumber } from '../vector';
+import { createTransform, interpolateNumber } from '../vector';
 import { createCorner } from './anchors';
 
 /**
@@ -12,11 +12,11 @@ type Landmark = readonly [x: number, y: number, leadingX: number, trailingX: num
 
 // prettier-ignore
 const LANDMARKS = {
-  bun: [0, -19, -6.5, 6.5, -15.5],
+  bun: [0, -18.2, -6, 6, -15],
   skull: [0, -3.6, -0.8, 0.8, -1],
   parting: [0, -10.4, 6, -6, -2.4],
-  chin: [0, 15, 6, -6, 18.6],
-  ear: [11.2, 3.4, 7, 6, 4],
+  chin: [0, 14.8, 5.2, -5.2, 18.3],
+  ear: [11, 3.6, 7, 7.4, 4.6],
   eye: [4.6, 1.8, 9, -1.8, 8.4],
   cheek: [6.4, 6.4, 9.2, 0.4, 11.6],
   noseTip: [0, 6.7, 8.4, -8.4, 12.9],
@@ -28,14 +28,17 @@ const LANDMARKS = {
 // prettier-ignore
 const CURVES = {
   face: [
-    [4.4, -5.8, 9.6, -1, 1.2], [10, -1.6, 11.4, 4.2, 3.2], [10.4, 4, 11.7, 5, 7.6],
-    [8.4, 10.2, 10.6, 3, 13], [4, 14, 8.4, -2.2, 17.4],
+    [4.4, -5.8, 9.6, -1, 1.2], [9.8, -1.6, 11.5, 5, 3.2], [10.4, 4, 11.9, 6.6, 7.6],
+    [8.5, 10, 10.8, 4.6, 13], [4.1, 13.8, 8.2, -1, 17.2],
   ],
   closedEye: [[2.8, 1.7, 7.9, -3.5, 8.2], [4.7, 2.8, 9, -1.8, 9.2], [6.6, 1.7, 10.1, 0, 7.9]],
+  eyelash: [[4.3, 1, 8.8, -2.1, 7.6], [5.4, 1.2, 9.4, -1, 7.8], [6.4, 1.2, 10.1, 0, 7.8]],
   brow: [[2.8, -1.6, 8, -3.6, 5.5], [4.7, -2.1, 9, -1.8, 5], [6.5, -1.4, 10, 0, 5.4]],
-  strand: [[3, -12.6, 7, -2.4, -8], [6.6, -9.6, 8.4, 3, -4], [9.4, -6.4, 9.6, 8, -1.6]],
+  strand: [[2.6, -12.6, 5.6, -2.4, -8], [5.8, -8.8, 8, 2.4, -3.6], [9.8, -6.2, 9.9, 8.4, -1.2]],
 } satisfies Record<string, Landmark[]>;
 
+// prettier-ignore
+const BUN_STRAND: readonly Point[] = [[-4, -0.4], [-2.4, -3], [0.8, -3.8]];
 const SIDES = [-1, 1];
 
 /** Returns the head seen from the front, centered on the origin. See FrontFigure for the ranges. */
@@ -47,7 +50,7 @@ export function buildFrontHead(turn: number, nod: number, hasClosedEyes: boolean
   const traceCurve = (curve: Landmark[], side: number): Anchor[] =>
     curve.map((landmark) => getPoint(landmark, side));
   const createCurvePair = (curve: Landmark[]): Contour[] =>
-    SIDES.map((side) => createOpenCurve(traceCurve(curve, side)));
+    SIDES.map((side) => createParabola(traceCurve(curve, side)));
   const createEllipsePair = (center: Landmark, radiusX: number, radiusY: number): Contour[] =>
     SIDES.map((side) => {
       const foreshortening = 1 - 0.25 * Math.max(0, side * turn);
@@ -65,22 +68,28 @@ export function buildFrontHead(turn: number, nod: number, hasClosedEyes: boolean
     getPoint(LANDMARKS.chin),
     ...traceCurve(CURVES.face, -1).reverse(),
   ]);
-  const nose = createOpenCurve([getNostril(-1), getPoint(LANDMARKS.noseTip), getNostril(1)]);
-  const mouth = createOpenCurve([
+  const bun = createTransform(getPoint(LANDMARKS.bun));
+  const nose = createParabola([getNostril(-1), getPoint(LANDMARKS.noseTip), getNostril(1)]);
+  const mouth = createParabola([
     getPoint(LANDMARKS.mouthCorner, -1),
     getPoint(LANDMARKS.lip),
     getPoint(LANDMARKS.mouthCorner),
   ]);
   return [
-    createOutlinedShape([createEllipse(getPoint(LANDMARKS.bun), 6.6, 6)], 'hair'),
+    createOutlinedShape([createEllipse(bun([0, 0]), 6.6, 6)], 'hair'),
     createOutlinedShape([createEllipse(getPoint(LANDMARKS.skull), 12.8, 12.6)], 'hair'),
-    createOutlinedShape(createEllipsePair(LANDMARKS.ear, 2.1, 3), 'skin'),
+    createOutlinedShape(createEllipsePair(LANDMARKS.ear, 1.9, 2.7), 'skin'),
     createOutlinedShape([face], 'skin'),
     createFill(createEllipsePair(LANDMARKS.cheek, 2.1, 1.5), 'blush'),
-    createLines([CURVES.strand, CURVES.brow].flatMap(createCurvePair), 'hairShine'),
-    hasClosedEyes
-      ? createLines(createCurvePair(CURVES.closedEye))
-      : createFill(createEllipsePair(LANDMARKS.eye, 1.1, 1.35), 'outline'),
+    createLines(
+      [
+        createParabola(BUN_STRAND.map(bun)),
+        ...[CURVES.strand, CURVES.brow].flatMap(createCurvePair),
+      ],
+      'hairShine',
+    ),
+    createLines(createCurvePair(hasClosedEyes ? CURVES.closedEye : CURVES.eyelash)),
+    ...(hasClosedEyes ? [] : [createFill(createEllipsePair(LANDMARKS.eye, 1.15, 1.25), 'outline')]),
     createLines([nose, mouth], 'lips'),
   ];
 }
@@ -93,8 +102,9 @@ const BACK_HAIR: readonly Anchor[] = [
 
 /** Returns the head seen from behind, centered on the origin. */
 export function buildBackHead(): ArtShape[] {
+  const bun = createTransform([0, -15.6]);
   const strands = [-8, -3, 3, 8].map((x) =>
-    createOpenCurve([
+    createParabola([
       [x * 0.85, 7 - Math.abs(x) / 2],
       [x, -1.5],
       [x * 0.7, -7],
@@ -107,6 +117,7 @@ export function buildBackHead(): ArtShape[] {
     ),
     createOutlinedShape([createClosedCurve(BACK_HAIR)], 'hair'),
     createLines(strands, 'hairShine'),
-    createOutlinedShape([createEllipse([0, -15.6], 6.8, 6.4)], 'hair'),
+    createOutlinedShape([createEllipse(bun([0, 0]), 6.8, 6.4)], 'hair'),
+    createLines([createParabola(BUN_STRAND.map(bun))], 'hairShine'),
   ];
 }

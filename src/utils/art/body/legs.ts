@@ -1,7 +1,7 @@
 import type { Anchor, ArtShape, Point } from '../../../types/art';
 import type { LegPose } from '../../../types/pose';
 import { createClosedCurve, createOpenCurve } from '../contours';
-import { createOutlinedShape } from '../shapes';
+import { createLines, createOutlinedShape } from '../shapes';
 import { createTransform, type Transform } from '../vector';
 import { createCorner, reverseAnchors, transformAnchors } from './anchors';
 import { type BoneProfile, type Edge, traceEdge } from './limbEdges';
@@ -23,6 +23,10 @@ const PROFILE_SHOE: readonly Anchor[] = [
 const FRONT_SHOE: readonly Anchor[] = [
   [-3.7, -1, 0], [0, -0.2], [3.7, -1, 0], [6.4, 3], [8.6, 7], [6.4, 9.2], [-2.6, 9], [-4.8, 5.6],
 ];
+// prettier-ignore
+const PROFILE_SOLE: readonly Anchor[] = [[-4.6, 5.4], [11, 5.7], [18.6, 5.6]];
+// prettier-ignore
+const FRONT_SOLE: readonly Anchor[] = [[-3.4, 6.2], [2, 6.9], [7.2, 6.5]];
 const BALL_OF_FOOT: Point = [11, 8];
 
 interface FootStyle {
@@ -35,7 +39,7 @@ interface FootStyle {
 function createFootTransform(leg: Limb, pose: LegPose, facing: number): Transform {
   const sign = facing || 1;
   const angle = pose.tipAngle ?? leg.lowerAngle - sign * 90 + (pose.tipBend ?? 0);
-  const foot = createTransform(leg.end, angle, 1, sign);
+  const foot = createTransform(leg.end, angle, pose.footScale ?? 1, sign);
   const toes = createTransform(BALL_OF_FOOT, -(pose.toeBend ?? 0));
   const [ballX, ballY] = BALL_OF_FOOT;
   return (point) => foot(point[0] > ballX ? toes([point[0] - ballX, point[1] - ballY]) : point);
@@ -67,7 +71,12 @@ export function buildFoot(leg: Limb, pose: LegPose, style: FootStyle): ArtShape[
   );
   if (style.isBarefoot) return [skin];
   const shoe = transformAnchors(style.facing === 0 ? FRONT_SHOE : PROFILE_SHOE, foot);
-  return [skin, createOutlinedShape([createClosedCurve(shoe)], style.isFar ? 'shoeShade' : 'shoe')];
+  const sole = transformAnchors(style.facing === 0 ? FRONT_SOLE : PROFILE_SOLE, foot);
+  return [
+    skin,
+    createOutlinedShape([createClosedCurve(shoe)], style.isFar ? 'shoeShade' : 'shoe'),
+    createLines([createOpenCurve(sole)], 'shirt'),
+  ];
 }
 
 /** Returns the anchors of a trouser leg: down the front edge from `waist`, then up the back edge. */

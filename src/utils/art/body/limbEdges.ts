@@ -45,9 +45,9 @@ function traceJoint(
   const normal = fromAngle + sign * 90;
   if (bend * sign <= 0) {
     const anchors = [
-      movePoint(movePoint(center, normal + bend * 0.1, radius), fromAngle, -JOINT_ROUNDING),
-      movePoint(center, normal + bend * 0.5, radius),
-      movePoint(movePoint(center, normal + bend * 0.9, radius), toAngle, JOINT_ROUNDING),
+      movePoint(movePoint(center, normal, radius), fromAngle, -JOINT_ROUNDING),
+      movePoint(center, normal + bend / 2, radius),
+      movePoint(movePoint(center, normal + bend, radius), toAngle, JOINT_ROUNDING),
     ];
     return { ...NO_JOINT, anchors };
   }

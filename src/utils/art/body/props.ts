@@ -6,6 +6,8 @@ import { createTransform } from '../vector';
 
 /** A distance that lies outside the view box of every camera. */
 const BLEED = 260;
+/** The floor starts slightly above y = 0, so that feet stand on it and not on its edge. */
+const HORIZON_Y = -4;
 
 function createRectangle(
   left: number,
@@ -33,7 +35,7 @@ function buildChairSide(): ArtShape[] {
     createCapsule([-14, -38], [-20, -1.4], 2.3, 1.5),
     createCapsule([21, -38], [25, -1.4], 2.3, 1.5),
     createCapsule([-17, -19], [23, -19], 1.1),
-    createCapsule([-15, -38], [-21, -82], 2.2, 1.6),
+    createCapsule([-15, -38], [-19, -80], 2.2, 1.6),
   ];
   const panels = [
     createCapsule([-16, -37.4], [25, -37.4], 3),
@@ -44,18 +46,21 @@ function buildChairSide(): ArtShape[] {
 
 function buildChairFront(): ArtShape[] {
   const frame = [-1, 1].flatMap((side) => [
-    createCapsule([side * 22, -42], [side * 26, -1.4], 2.3, 1.5),
-    createCapsule([side * 19, -42], [side * 19, -80], 1.8),
+    createCapsule([side * 22, -42], [side * 26, 2], 2.3, 1.5),
+    createCapsule([side * 20, -50], [side * 20, -84], 1.8),
   ]);
-  const panels = [createRectangle(-27, -46, 27, -39, 3.4), createRectangle(-24, -90, 24, -68, 6)];
-  return [createFill(frame, 'propShade'), createFill(panels, 'prop')];
+  const panels = [createRectangle(-27, -54, 27, -39, 5), createRectangle(-25, -94, 25, -73, 6)];
+  return [
+    createFill([...frame, createCapsule([-24, -18], [24, -18], 1.1)], 'propShade'),
+    createFill(panels, 'prop'),
+  ];
 }
 
 /** The desk's near edge is at x = 0 and its top at y = -84. */
 function buildDesk(): ArtShape[] {
   const frame = [
-    createCapsule([14, -80], [10, -1.6], 2.8, 1.8),
-    createRectangle(14, -80, BLEED, -71),
+    createCapsule([20, -80], [18, -1.6], 2.8, 1.8),
+    createRectangle(20, -80, BLEED, -71),
   ];
   return [
     createFill(frame, 'propShade'),
@@ -74,19 +79,24 @@ function buildBrickWall(): ArtShape[] {
   return [createFill(bricks, 'ground')];
 }
 
+/** The wall's face is at x = 0. */
+function buildWallSide(): ArtShape[] {
+  return [
+    createFill([createRectangle(0, -BLEED, BLEED, HORIZON_Y)], 'ground'),
+    createFill([createRectangle(0, -BLEED, 7, 1)], 'prop'),
+  ];
+}
+
 const PROP_BUILDERS: Record<PropKind, () => ArtShape[]> = {
-  floor: () => [createFill([createRectangle(-BLEED, -3, BLEED, BLEED)], 'ground')],
+  floor: () => [createFill([createRectangle(-BLEED, HORIZON_Y, BLEED, BLEED)], 'ground')],
   chairSide: buildChairSide,
   chairFront: buildChairFront,
   desk: buildDesk,
-  wallSide: () => [
-    createFill([createRectangle(0, -BLEED, BLEED, 0)], 'prop'),
-    createFill([createRectangle(-1.5, -9, BLEED, 0)], 'propShade'),
-  ],
+  wallSide: buildWallSide,
   wallBehind: buildBrickWall,
-  matSide: () => [createFill([createRectangle(-BLEED, -2, BLEED, 5)], 'mat')],
-  matFront: () => [createFill([createRectangle(-BLEED, -14, BLEED, 17)], 'mat')],
-  matAbove: () => [createFill([createRectangle(-48, -BLEED, 48, BLEED)], 'mat')],
+  matSide: () => [createFill([createRectangle(-BLEED, -10, BLEED, 15)], 'mat')],
+  matFront: () => [createFill([createRectangle(-BLEED, -16, BLEED, BLEED)], 'mat')],
+  matAbove: () => [createFill([createRectangle(-56, -BLEED, 56, BLEED)], 'mat')],
 };
 
 /** Returns the shapes of a prop in scene units, moved right by `x`. */

@@ -1,24 +1,25 @@
 import type { ArtShape, Point } from '../../../types/art';
 import type { ArmPose, LegPose, SideArea, SideFigure, TargetSpace } from '../../../types/pose';
-import { createClosedCurve, createOpenCurve } from '../contours';
-import { createLines, createOutlinedShape, transformShapes } from '../shapes';
-import { getAngle, interpolatePoint, movePoint, normalizeAngle, type Transform } from '../vector';
+import { createClosedCurve, createOpenCurve, createParabola } from '../contours';
+import { createFill, createLines, createOutlinedShape, transformShapes } from '../shapes';
+import { movePoint, type Transform } from '../vector';
 import { createCorner } from './anchors';
-import { buildArm, traceCuff } from './arms';
+import { buildArm, getShoulderMark, traceCuff } from './arms';
 import { buildMarks, type FigureStyle } from './figureStyle';
 import { buildFoot, traceTrouserLeg } from './legs';
 import type { BoneProfile } from './limbEdges';
 import { buildProfileHead } from './profileHead';
+import { getBodyMarks, getQuadricepsMark } from './sideMarks';
 import { ARM_LENGTHS, LEG_LENGTHS, type Limb, solveLimb, solveSpine, type Spine } from './skeleton';
 
 // prettier-ignore
 const LEG_PROFILES: readonly BoneProfile[] = [
-  { widths: [[0.1, 7.5, 7.8]] },
-  { jointRadii: [9.6, 12.2], widths: [[0.33, 9.4, 9.4], [0.75, 7.2, 6.9]] },
-  { jointRadii: [5.9, 5.4], widths: [[0.3, 4.9, 6.8], [0.62, 4.1, 4.9], [0.86, 3.6, 3.7]] },
+  { widths: [[0.35, 9, 9.9]] },
+  { jointRadii: [9.6, 12.8], widths: [[0.15, 9.7, 12], [0.38, 9.3, 9.2], [0.76, 7.5, 6.9]] },
+  { jointRadii: [6.5, 5], widths: [[0.28, 5.4, 6.7], [0.62, 4.1, 4.9], [0.86, 3.6, 3.7]] },
 ];
 
-function buildNeck({ collar, neck, head }: Spine): ArtShape {
+function buildNeck({ collar, neck, head }: Spine): ArtShape[] {
   const contour = createOpenCurve([
     collar([-6.2, 2]),
     neck([-4.9, 0]),
@@ -27,12 +28,18 @@ function buildNeck({ collar, neck, head }: Spine): ArtShape {
     neck([4.3, 0]),
     collar([5.2, 5]),
   ]);
-  return createOutlinedShape([contour], 'skin');
+  const shadow = createClosedCurve([
+    createCorner(head([-1.6, 8])),
+    head([0.4, 13]),
+    createCorner(neck([4, 3])),
+    createCorner(head([3.4, 9])),
+  ]);
+  return [createOutlinedShape([contour], 'skin'), createFill([shadow], 'skinShade')];
 }
 
 function buildShirt({ hem, waist, ribs, bust, chest, collar }: Spine): ArtShape[] {
   const contour = createClosedCurve([
-    createCorner(hem([-12.2, 0])),
+    createCorner(hem([-11.7, 0])),
     waist([-9.6, 0]),
     ribs([-9.4, 0]),
     bust([-10.4, 0]),
@@ -41,54 +48,30 @@ function buildShirt({ hem, waist, ribs, bust, chest, collar }: Spine): ArtShape[
     collar([-0.6, 1.6]),
     createCorner(collar([5.4, 2.6])),
     chest([9.6, 0.5]),
-    bust([13, 0]),
-    ribs([10.6, 0]),
-    waist([9.8, 0]),
+    bust([12.6, 0]),
+    ribs([11, 0]),
+    waist([10.2, 0]),
     createCorner(hem([10.8, 0])),
     hem([0, 1.4]),
   ]);
-  const fold = createOpenCurve([waist([6.5, 2]), waist([2.5, 4.2]), waist([-2.5, 4.8])]);
-  return [createOutlinedShape([contour], 'shirt'), createLines([fold], 'shirtShade')];
+  const collarSeam = createParabola([collar([-6.6, 1]), collar([-0.8, 3.5]), collar([5.8, 4.4])]);
+  const fold = createParabola([waist([6.5, 2]), waist([2.5, 4.2]), waist([-2.5, 4.8])]);
+  return [createOutlinedShape([contour], 'shirt'), createLines([collarSeam, fold], 'shirtShade')];
 }
 
 /** The sleeve is open at the top of the shoulder, where it blends into the shirt. */
 function buildSleevedArm(arm: Limb, pose: ArmPose, isFar: boolean): ArtShape[] {
   const sleeve = createOpenCurve([
-    arm.upper([-1.5, -5]),
-    arm.upper([5, -6]),
+    arm.upper([-1.5, -4.6]),
+    arm.upper([4, -5.7]),
     ...traceCuff(arm),
-    arm.upper([5, 6]),
-    arm.upper([-1.5, 5]),
+    arm.upper([4, 5.7]),
+    arm.upper([-1.5, 4.6]),
   ]);
   return [
-    buildArm(arm, pose, isFar),
+    ...buildArm(arm, pose, isFar),
     createOutlinedShape([sleeve], isFar ? 'shirtShade' : 'shirt'),
   ];
-}
-
-function buildBodyMarks(spine: Spine, leg: Limb, style: FigureStyle<SideArea>): ArtShape[] {
-  const { pelvis, hem, waist, ribs, bust, chest, collar, neck, head } = spine;
-  const { root, upper, lower, upperAngle } = leg;
-  const backAngle = getAngle(root, pelvis([-1, 0]));
-  const gluteAngle = backAngle + normalizeAngle(upperAngle + 90 - backAngle) / 2;
-  const gluteCenter = movePoint(movePoint(root, gluteAngle, 6.4), upperAngle, 1.5);
-  return buildMarks(style, {
-    nape: [head([-3.6, 7]), neck([-2, 1]), chest([-6.6, -2]), 3],
-    chest: [collar([3, 5]), chest([6.4, 2]), bust([8.6, 4]), 4.4],
-    upperBack: [
-      collar([-4.6, 2]),
-      interpolatePoint(chest([-6.6, 0]), bust([-6.6, 0]), 0.6),
-      ribs([-5.6, 3]),
-      4.6,
-    ],
-    lowerBack: [bust([-6, 4]), waist([-4.8, -2]), hem([-7.4, 1]), 5.4],
-    spine: [chest([-6.6, -2]), ribs([-5, 0]), hem([-8, 0]), 5],
-    glute: [pelvis([-6.8, -6]), gluteCenter, upper([16, 5]), 6.4],
-    hipFlexor: [hem([5.4, 1]), upper([3, -4.4]), upper([21, -4.6]), 6],
-    quadriceps: [upper([9, -4]), upper([24, -3]), upper([40, -2]), 6.4],
-    hamstring: [upper([7, 5.4]), upper([24, 3.4]), upper([42, 1.8]), 6],
-    calf: [lower([2, 1]), lower([15, 1.6]), lower([33, 0.6]), 5.4],
-  });
 }
 
 /** Returns the shapes of `figure` in scene units, back to front. */
@@ -121,20 +104,19 @@ export function buildSideFigure(figure: SideFigure, style: FigureStyle<SideArea>
   ];
 
   const nearArm = solveArm(figure.nearArm);
+  const nearArmShapes = [
+    ...buildSleevedArm(nearArm, figure.nearArm, false),
+    ...buildMarks(style, { shoulder: getShoulderMark(nearArm) }),
+  ];
+  const head = transformShapes(buildProfileHead(style.hasClosedEyes), spine.head);
   return [
     ...(figure.farArm ? buildSleevedArm(solveArm(figure.farArm), figure.farArm, true) : []),
     ...(figure.farLeg ? buildLeg(farLeg, figure.farLeg, true) : []),
-    ...buildMarks(style, {
-      farQuadriceps: [farLeg.upper([9, -4]), farLeg.upper([24, -3]), farLeg.upper([40, -2]), 6.4],
-    }),
+    ...buildMarks(style, { farQuadriceps: getQuadricepsMark(farLeg) }),
     ...buildLeg(nearLeg, figure.nearLeg, false),
-    buildNeck(spine),
+    ...buildNeck(spine),
     ...buildShirt(spine),
-    ...buildBodyMarks(spine, nearLeg, style),
-    ...transformShapes(buildProfileHead(style.hasClosedEyes), spine.head),
-    ...buildSleevedArm(nearArm, figure.nearArm, false),
-    ...buildMarks(style, {
-      shoulder: [nearArm.upper([-5, 0]), nearArm.upper([2, 0]), nearArm.upper([11, 0]), 6.4],
-    }),
+    ...buildMarks(style, getBodyMarks(spine, nearLeg)),
+    ...(figure.isHeadInFront ? [...nearArmShapes, ...head] : [...head, ...nearArmShapes]),
   ];
 }
