@@ -26,7 +26,10 @@ export interface HandPose {
   forearmAngle: number;
   /** Screen direction from the wrist to the knuckles. */
   handAngle: number;
-  /** Turn about the forearm. The viewer sees the palm at 0, the little finger at 90 and the thumb at -90. */
+  /**
+   * Turn about the forearm. The viewer sees the palm at 0, the little finger at 90 and the thumb
+   * at -90.
+   */
   roll: number;
   shape: HandShape;
   /** Draws the thumb in shade, behind the palm. */
@@ -53,10 +56,10 @@ export const HAND_SHAPES = {
   open: { flexion: [0, 0, 0], spread: 9, thumb: [[22, 27, 5], [32, 42, 6], [41, 50, 6]] },
   flat: { flexion: [0, 0, 0], spread: 0, thumb: [[21, 28, 5], [29.5, 44, 6], [36, 55, 6]] },
   relaxed: { flexion: [4, 10, 6], spread: 7, thumb: [[23, 27, 2], [35, 42, 1], [45, 51, 0]] },
-  fist: { flexion: [74, 100, 92], spread: 1, thumb: [[19, 22, 10], [11, 35, 24], [-1, 39, 28]] },
+  fist: { flexion: [74, 100, 92], spread: 1, thumb: [[20, 25, 10], [11, 36, 24], [-1, 39, 28]] },
   hook: { flexion: [0, 125, 55], spread: 1, thumb: [[22, 27, 5], [30, 42, 6], [36, 52, 6]] },
-  raised: { flexion: [0, 0, 0], spread: 0, thumb: [[21, 22, 6], [29, 33, 10], [35, 42, 11]] },
-  pulledBack: { flexion: [-14, -6, -4], spread: 0, thumb: [[21, 22, 6], [29, 33, 10], [35, 42, 11]] },
+  raised: { flexion: [0, 0, 0], spread: 0, thumb: [[21, 19, 7], [30, 27, 12], [38, 31, 14]] },
+  pulledBack: { flexion: [-14, -6, -4], spread: 0, thumb: [[21, 19, 7], [30, 27, 12], [38, 31, 14]] },
   hanging: { flexion: [10, 8, 4], spread: 1, thumb: [[8, 25, 18], [2, 37, 27], [-2, 46, 32]] },
   pressing: { flexion: [26, 14, 6], spread: 0, thumb: [[21, 28, 1], [30, 45, 1], [36, 57, 1]] },
   cupped: { flexion: [16, 10, 6], spread: 0, thumb: [[21, 27, 2], [30, 43, 3], [34, 56, 4]] },
@@ -73,10 +76,10 @@ export const FLEXOR_STRETCH: AssistedStretch = {
   },
   assistingHand: {
     start: {
-      side: 'left', wrist: [215, 127], length: 116, forearmAngle: -88, handAngle: -141, roll: 152,
+      side: 'left', wrist: [215, 125], length: 116, forearmAngle: -82, handAngle: -141, roll: 152,
       shape: HAND_SHAPES.pressing,
     },
-    end: { wrist: [190, 114], forearmAngle: -93, handAngle: -149 },
+    end: { wrist: [191, 112], forearmAngle: -88, handAngle: -149 },
   },
   markEdge: 1,
   arrow: [[86, 130], 62, -100, -142],
@@ -125,7 +128,7 @@ export const PALMING_HAND: HandMotion = {
     side: 'right', wrist: [64, 230], length: 100, forearmAngle: -76, handAngle: -80, roll: 160,
     shape: HAND_SHAPES.cupped,
   },
-  end: { wrist: [86, 154], forearmAngle: -70, handAngle: -77 },
+  end: { wrist: [83.5, 154], forearmAngle: -70, handAngle: -76 },
 };
 
 // prettier-ignore
@@ -163,5 +166,5 @@ export const TURNING_HAND: HandMotion = {
     side: 'right', wrist: [132, 134], length: 96, forearmLength: 96, forearmAngle: -8,
     handAngle: -6, roll: -46, shape: HAND_SHAPES.relaxed,
   },
-  end: { roll: -206 },
+  end: { roll: -228 },
 };

@@ -1,8 +1,10 @@
+import { RESTING_PROPS } from '../../../data/poses/eyes';
 import { PALMING_HAND } from '../../../data/poses/wrists';
 import type { ArtDefinition, ArtShape, Point } from '../../../types/art';
 import { createArc, createEllipse, createOpenCurve } from '../contours';
 import { createHand } from '../hands/hand';
 import { getHandPose } from '../hands/handSpace';
+import { createOutlinedArrow } from '../hands/marks';
 import { createArrow, createFill, createLines, transformShapes } from '../shapes';
 import { clampNumber, createTransform, interpolateNumber, interpolatePoint } from '../vector';
 import { createFrontEyelidMark, createFrontEyes, type EyePose } from './frontEyes';
@@ -44,7 +46,7 @@ function buildDistanceGazeFrame(progress: number): ArtShape[] {
   return [
     ...createWindow([134, 58]),
     ...createProfilePortrait([76, 118], 3),
-    createArrow(sightLine),
+    ...createOutlinedArrow(sightLine),
   ];
 }
 
@@ -80,7 +82,7 @@ function buildSlowBlinksFrame(progress: number): ArtShape[] {
 function buildEyeMovementsFrame(progress: number): ArtShape[] {
   return [
     ...createFrontPortrait([120, 122], 6.4, { closure: 0, gaze: progress * 2 - 1 }),
-    createArrow(
+    ...createOutlinedArrow(
       createOpenCurve([
         [97, 91],
         [143, 91],

@@ -27,7 +27,9 @@ function getLidHeight(closure: number): number {
   return interpolateNumber(UPPER_LID_HEIGHT, LOWER_LID_HEIGHT, closure);
 }
 
-/** Returns the point of the screen-right lid at `offset`: -1 is the inner corner and 1 the outer. */
+/**
+ * Returns the point of the screen-right lid at `offset`: -1 is the inner corner and 1 the outer.
+ */
 function getLidPoint(height: number, offset: number): Point {
   return [
     EYE_X + offset * EYE_HALF_WIDTH,
@@ -61,7 +63,10 @@ function createDiscs(offset: Point, radius: number, lidHeight: number): Contour[
   });
 }
 
-/** Returns the mark of the worked area. It tints only the lids, as a full ring looks like a sore eye. */
+/**
+ * Returns the mark of the worked area. It tints only the lids, as a full ring looks like a sore
+ * eye.
+ */
 export function createEyelidMark(contours: readonly Contour[]): ArtShape {
   return {
     contours,

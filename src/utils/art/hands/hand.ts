@@ -90,7 +90,10 @@ export function createThumbOverlay(pose: HandPose, startRatio = 0.85): ArtShape[
   ];
 }
 
-/** Returns a hand with its forearm. The `attachedContours`, such as an upper arm, share its outline. */
+/**
+ * Returns a hand with its forearm. The `attachedContours`, such as an upper arm, share its
+ * outline.
+ */
 export function createHand(pose: HandPose, attachedContours?: readonly Contour[]): ArtShape[] {
   const fingers = getFingers(pose.shape);
   return [

@@ -1,14 +1,9 @@
 import { FRONT_PORTRAIT } from '../../../data/poses/eyes';
-import { PRAYER_HAND, TURNING_HAND } from '../../../data/poses/wrists';
+import { PRAYER_HAND } from '../../../data/poses/wrists';
 import type { Anchor, ArtShape, Contour, Point } from '../../../types/art';
-import { createArc, createCapsule, createOpenCurve, transformContour } from '../contours';
+import { createCapsule, createOpenCurve } from '../contours';
 import { createFrontEyes } from '../face/frontEyes';
-import {
-  createFrontHead,
-  createFrontTorso,
-  createProfileSleeve,
-  createProfileTorso,
-} from '../face/portraits';
+import { createFrontHead, createFrontTorso } from '../face/portraits';
 import { appendReflection, createCurvePair } from '../face/symmetry';
 import {
   ART_SIZE,
@@ -19,12 +14,11 @@ import {
   transformShapes,
 } from '../shapes';
 import { createTransform, getAngle, interpolateNumber, interpolatePoint } from '../vector';
-import { createHand } from './hand';
-import { getHandPose } from './handSpace';
-import { createForearmMark, createRoundedMark } from './marks';
-import { getElbow } from './palm';
+import { createRoundedMark } from './marks';
 
-/** Returns the screen-left arm of the prayer stretch, from the hem of its sleeve to the fingertips. */
+/**
+ * Returns the screen-left arm of the prayer stretch, from the hem of its sleeve to the fingertips.
+ */
 function createPrayerArm(progress: number): ArtShape[] {
   const wristY = interpolateNumber(178, 196, progress);
   const wrist: Point = [96, wristY];
@@ -74,23 +68,5 @@ export function buildPrayerStretchFrame(progress: number): ArtShape[] {
         [196, 122],
       ]),
     ),
-  ];
-}
-
-export function buildForearmTurnsFrame(progress: number): ArtShape[] {
-  const pose = getHandPose(TURNING_HAND, progress);
-  const elbow = getElbow(pose);
-  const upperArm = createCapsule([38, 80], elbow.center, 17.5, elbow.radius);
-  const torsoTransform = createTransform([44, -72], 0, 3.6);
-  const orbit = transformContour(
-    createArc([0, 0], 1, -140, 140),
-    createTransform([116, 136], -8, 17, 46),
-  );
-  return [
-    ...transformShapes(createProfileTorso(), torsoTransform),
-    ...createHand(pose, [upperArm]),
-    ...transformShapes([createProfileSleeve()], torsoTransform),
-    createForearmMark(pose, 0),
-    createArrow(orbit, true),
   ];
 }
