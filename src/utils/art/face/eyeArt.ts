@@ -95,32 +95,8 @@ function buildEyeMovementsFrame(progress: number): ArtShape[] {
 function buildClosedEyeRestFrame(progress: number): ArtShape[] {
   const tilt = createTransform([progress * 1.6, progress * 0.6], progress * 9);
   const shapes = [
-    createFill(
-      [
-        createSymmetricCurve([
-          [0, 4],
-          [16, 5],
-          [25, 14],
-          [27, 46, 0],
-          [0, 46, 0],
-        ]),
-      ],
-      'prop',
-    ),
-    createFill(
-      [
-        createSymmetricCurve([
-          [0, -10],
-          [19, -11],
-          [22.5, -7],
-          [21.6, 3],
-          [22.5, 13],
-          [19, 17],
-          [0, 16],
-        ]),
-      ],
-      'mat',
-    ),
+    createFill([createSymmetricCurve(RESTING_PROPS.chairBack)], 'prop'),
+    createFill([createSymmetricCurve(RESTING_PROPS.cushion)], 'mat'),
     ...createFrontTorso(),
     ...transformShapes(createFrontFace({ closure: progress, gaze: 0 }), tilt),
   ];

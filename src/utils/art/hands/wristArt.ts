@@ -8,10 +8,11 @@ import type { ArtDefinition, ArtShape } from '../../../types/art';
 import { createArc, createEllipse } from '../contours';
 import { createArrow } from '../shapes';
 import { buildFingerGlidesFrame } from './fingerGlides';
+import { buildForearmTurnsFrame } from './forearmTurns';
 import { createHand } from './hand';
 import { getHandPose } from './handSpace';
 import { createForearmMark, createRoundedMark } from './marks';
-import { buildForearmTurnsFrame, buildPrayerStretchFrame } from './torsoScenes';
+import { buildPrayerStretchFrame } from './prayerStretch';
 
 function createAssistedStretchArt(stretch: AssistedStretch): ArtDefinition {
   return {
