@@ -8,6 +8,10 @@ const TRANSFORMED_PACKAGES = [
   '@reduxjs',
   'immer',
   'react-redux',
+  'react-error-boundary',
+  'p-limit',
+  'p-timeout',
+  'yocto-queue',
 ];
 
 function createProject(platform) {

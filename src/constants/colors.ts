@@ -13,11 +13,16 @@ const LIGHT_COLORS = {
   highlight: '#D96400',
   highlightText: '#A84B00',
   outline: '#DDDDDD',
+  switchTrack: '#B9BFBB',
+  switchThumb: '#FFFFFF',
   error: '#C62828',
   onError: '#FFFFFF',
   tintGreen: '#E8F5E9',
   tintAmber: '#FFF1DC',
   tintIndigo: '#F0F1FC',
+  tintRed: '#FDECEA',
+  /** Behind art that sits on a tint. */
+  artBackdrop: '#FFFFFFB3',
 };
 
 export type ColorToken = keyof typeof LIGHT_COLORS;
@@ -38,11 +43,15 @@ const DARK_COLORS: Colors = {
   highlight: '#FFB74D',
   highlightText: '#FFB74D',
   outline: '#333333',
+  switchTrack: '#555955',
+  switchThumb: '#FFFFFF',
   error: '#E57373',
   onError: '#2A0808',
   tintGreen: '#223527',
   tintAmber: '#3A2F1E',
   tintIndigo: '#282B45',
+  tintRed: '#3B2323',
+  artBackdrop: '#FFFFFF14',
 };
 
 export const COLORS_BY_SCHEME: Record<ColorScheme, Colors> = {

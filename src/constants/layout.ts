@@ -5,3 +5,6 @@ export const BUTTON_HEIGHT = 52;
 export const MIN_TOUCH_SIZE = 48;
 export const CARD_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.05)';
 export const TRANSITION_MS = 220;
+export const THUMBNAIL_SIZE = 52;
+/** A second tap within this interval is treated as accidental. */
+export const DOUBLE_TAP_INTERVAL_MS = 300;

@@ -26,3 +26,5 @@ export const TEXT_PRESETS = {
 } satisfies Record<string, TextStyle>;
 
 export type TextPreset = keyof typeof TEXT_PRESETS;
+
+export const MAX_FONT_SCALE = 2;

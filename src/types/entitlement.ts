@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { TimestampSchema } from './time';
 
 export const PURCHASABLE_PLANS = ['weekly', 'yearly', 'lifetime'] as const;
 export type PurchasablePlan = (typeof PURCHASABLE_PLANS)[number];
@@ -6,7 +7,7 @@ export type PurchasablePlan = (typeof PURCHASABLE_PLANS)[number];
 export const EntitlementSchema = v.object({
   active: v.boolean(),
   plan: v.picklist([...PURCHASABLE_PLANS, 'none']),
-  checkedAt: v.pipe(v.string(), v.isoTimestamp()),
+  checkedAt: TimestampSchema,
 });
 
 /** The cached answer of the store. */
