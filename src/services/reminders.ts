@@ -1,3 +1,6 @@
+/** Scheduling under an existing identifier replaces it, so at most one reminder exists. */
+export const REMINDER_NOTIFICATION_ID = 'daily-stretch-reminder';
+
 /** `undetermined`: the system can still prompt. `denied`: only system settings can grant it. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
