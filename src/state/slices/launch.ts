@@ -1,0 +1,27 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { launchDataLoaded } from '../appEvents';
+import type { AsyncThunk } from '../store';
+import { reportUnreadableData } from './toast';
+
+type LaunchStatus = 'loading' | 'loaded' | 'failed';
+
+const slice = createSlice({
+  name: 'launch',
+  initialState: 'loading' as LaunchStatus,
+  reducers: { launchFailed: (): LaunchStatus => 'failed' },
+  extraReducers: (builder) => builder.addCase(launchDataLoaded, (): LaunchStatus => 'loaded'),
+});
+
+export const launchReducer = slice.reducer;
+
+export function loadLaunchData(): AsyncThunk {
+  return async (dispatch, _getState, { repository, clock }) => {
+    try {
+      const launchData = await repository.loadLaunchData();
+      dispatch(launchDataLoaded({ ...launchData, instant: clock.getInstant() }));
+      dispatch(reportUnreadableData());
+    } catch {
+      dispatch(slice.actions.launchFailed());
+    }
+  };
+}

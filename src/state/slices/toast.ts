@@ -1,0 +1,48 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Session } from '../../types/session';
+import type { AppThunk } from '../store';
+
+export interface ToastMessage {
+  tone: 'success' | 'info' | 'error';
+  text: string;
+  /** The session that the toast's Undo button restores. */
+  deletedSession?: Session;
+}
+
+interface ToastState {
+  latestMessage: ToastMessage | null;
+  hasReportedUnreadableData: boolean;
+}
+
+const initialState: ToastState = { latestMessage: null, hasReportedUnreadableData: false };
+
+const slice = createSlice({
+  name: 'toast',
+  initialState,
+  reducers: {
+    toastRequested(state, action: PayloadAction<ToastMessage>) {
+      // A copy, so that requesting the same message again shows it again.
+      state.latestMessage = { ...action.payload };
+    },
+    errorReported(state, action: PayloadAction<string>) {
+      state.latestMessage = { tone: 'error', text: action.payload };
+    },
+    unreadableDataFound(state) {
+      if (state.hasReportedUnreadableData) return;
+      state.hasReportedUnreadableData = true;
+      state.latestMessage = {
+        tone: 'error',
+        text: "Some saved data couldn't be read. It stays on this phone, and the rest is here.",
+      };
+    },
+  },
+});
+
+export const toastReducer = slice.reducer;
+export const { toastRequested, errorReported } = slice.actions;
+
+export function reportUnreadableData(): AppThunk {
+  return (dispatch, _getState, { repository }) => {
+    if (repository.hasUnreadableData()) dispatch(slice.actions.unreadableDataFound());
+  };
+}
