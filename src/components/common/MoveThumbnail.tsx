@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS } from '../../constants/layout';
+import { useColors } from '../../context/ThemeContext';
+import type { Move } from '../../types/move';
+import { TINT_BY_POSITION } from '../../utils/routineArt';
+import { PoseArt } from '../art/PoseArt';
+import type { ColorToken } from '../../constants/colors';
+
+interface ArtFrameProps {
+  move: Move;
+  size: number;
+  borderRadius?: number;
+  /** Defaults to the tint of the move's position. */
+  background?: ColorToken;
+}
+
+/** The tinted shape that clips a move's art. */
+export function ArtFrame({
+  move,
+  size,
+  borderRadius = RADIUS.thumbnail,
+  background = TINT_BY_POSITION[move.position],
+  children,
+}: ArtFrameProps & { children: ReactNode }): ReactNode {
+  const backgroundColor = useColors()[background];
+  return (
+    <View style={{ width: size, height: size, borderRadius, backgroundColor, overflow: 'hidden' }}>
+      {children}
+    </View>
+  );
+}
+
+export function MoveThumbnail(props: ArtFrameProps): ReactNode {
+  return (
+    <ArtFrame {...props}>
+      <PoseArt artAsset={props.move.artAsset} size={props.size} />
+    </ArtFrame>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ColorToken } from '../../constants/colors';
+import { SCREEN_MARGIN, SPACING } from '../../constants/layout';
+import { useColors } from '../../context/ThemeContext';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Controls pinned below the content. */
+  footer?: ReactNode;
+  /** The tab bar then covers the bottom inset. */
+  hasTabBar?: boolean;
+  background?: ColorToken;
+}
+
+/** Fills the window and keeps its content inside the safe area. */
+export function Screen({
+  children,
+  footer,
+  hasTabBar = false,
+  background = 'background',
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const backgroundColor = useColors()[background];
+  return (
+    <View
+      style={[
+        styles.screen,
+        { backgroundColor, paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom },
+      ]}
+    >
+      {children}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+interface ScrollContentProps {
+  children: ReactNode;
+  /** Centers content that is shorter than the screen. */
+  isCentered?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ScrollContent({ children, isCentered, style }: ScrollContentProps): ReactNode {
+  return (
+    <ScrollView contentContainerStyle={[styles.content, isCentered && styles.centered, style]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  footer: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_MARGIN, paddingTop: SPACING.sm },
+  centered: { justifyContent: 'center' },
+});

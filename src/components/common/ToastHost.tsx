@@ -1,0 +1,98 @@
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastContainer from 'react-native-toast-notifications';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING, TRANSITION_MS } from '../../constants/layout';
+import { useAccessibilitySettings } from '../../context/AccessibilityContext';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { restoreSession } from '../../state/slices/history';
+import type { ToastMessage } from '../../state/slices/toast';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const DURATION_MS: Record<ToastMessage['tone'], number> = {
+  success: 2500,
+  info: 5000,
+  error: 5000,
+};
+const SCREEN_READER_DURATION_MS = 15_000;
+
+const ICONS: Record<ToastMessage['tone'], IconName> = {
+  success: 'checkmark-circle',
+  info: 'information-circle',
+  error: 'alert-circle',
+};
+
+function ToastCard({ tone, text, deletedSession }: ToastMessage): ReactNode {
+  const dispatch = useAppDispatch();
+  return (
+    <Card background="inverseSurface" style={[styles.card, !deletedSession && styles.passive]}>
+      <Icon name={ICONS[tone]} color={tone === 'success' ? 'inversePrimary' : 'onInverseSurface'} />
+      <AppText role="alert" preset="label" color="onInverseSurface" style={styles.text}>
+        {text}
+      </AppText>
+      {deletedSession && (
+        <Touchable
+          accessibilityLabel="Undo"
+          onPress={() => dispatch(restoreSession(deletedSession))}
+          style={styles.action}
+        >
+          <AppText preset="bodyStrong" color="inversePrimary" isCentered>
+            Undo
+          </AppText>
+        </Touchable>
+      )}
+    </Card>
+  );
+}
+
+/** Shows and announces the store's latest message, replacing the previous one. */
+export function ToastHost(): ReactNode {
+  const container = useRef<ToastContainer>(null);
+  const latestMessage = useAppSelector((state) => state.toast.latestMessage);
+  const { isScreenReaderEnabled, isReducedMotion } = useAccessibilitySettings();
+  const insets = useSafeAreaInsets();
+
+  const showMessage = useEffectEvent((message: ToastMessage) => {
+    container.current?.hideAll();
+    container.current?.show(message.text, {
+      data: message,
+      duration: isScreenReaderEnabled ? SCREEN_READER_DURATION_MS : DURATION_MS[message.tone],
+    });
+    AccessibilityInfo.announceForAccessibility(message.text);
+  });
+
+  useEffect(() => {
+    if (latestMessage) showMessage(latestMessage);
+  }, [latestMessage]);
+
+  return (
+    <ToastContainer
+      ref={container}
+      placement="top"
+      // The library applies the top inset on iOS only.
+      offsetTop={(Platform.OS === 'android' ? insets.top : 0) + SPACING.xs}
+      // The swipe gesture would take taps away from Undo.
+      swipeEnabled={false}
+      animationDuration={isReducedMotion ? 0 : TRANSITION_MS}
+      renderToast={({ data }) => <ToastCard {...data} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginHorizontal: SCREEN_MARGIN,
+    paddingHorizontal: SPACING.lg,
+  },
+  // Lets taps reach the header controls under the toast.
+  passive: { pointerEvents: 'none' },
+  text: { flex: 1, paddingVertical: SPACING.lg },
+  action: { justifyContent: 'center', minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+});

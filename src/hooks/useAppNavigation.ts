@@ -1,0 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp } from '@react-navigation/stack';
+import type { RootStackParamList } from '../types/navigation';
+
+export const useAppNavigation = useNavigation<StackNavigationProp<RootStackParamList>>;
