@@ -136,6 +136,7 @@ export const EYE_ART: Record<string, ArtDefinition> = {
   palming: {
     motion: { kind: 'hold', travelMs: 2400 },
     stillProgress: 1,
+    keyframeCount: 7,
     buildFrame: buildPalmingFrame,
   },
   'near-far-focus': {

@@ -32,6 +32,14 @@ function createInset({ center, wrist, length, shape }: (typeof GLIDE_INSETS)[num
   ];
 }
 
+let cachedInsets: ArtShape[] | undefined;
+
+/** The insets are equal in every keyframe, so they are built once. */
+function getInsets(): ArtShape[] {
+  cachedInsets ??= GLIDE_INSETS.flatMap(createInset);
+  return cachedInsets;
+}
+
 /** The first half of `progress` closes and opens a fist, and the second half a hook. */
 export function buildFingerGlidesFrame(progress: number): ArtShape[] {
   const closedShape = progress < 0.5 ? HAND_SHAPES.fist : HAND_SHAPES.hook;
@@ -45,7 +53,7 @@ export function buildFingerGlidesFrame(progress: number): ArtShape[] {
   return [
     ...createFoldingHand(pose),
     createRoundedMark([createEllipse(pose.wrist, 9)]),
-    ...GLIDE_INSETS.flatMap(createInset),
+    ...getInsets(),
     createArrow(createArc([72, 90], 40, -128, -184)),
   ];
 }

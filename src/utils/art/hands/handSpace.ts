@@ -1,6 +1,6 @@
 import type { HandMotion, HandPoint, HandPose, HandShape } from '../../../data/poses/wrists';
 import type { Point } from '../../../types/art';
-import { createTransform, interpolateNumber, interpolatePoint, toRadians } from '../vector';
+import { interpolateNumber, interpolatePoint, movePoint, toRadians } from '../vector';
 
 const HAND_SPACE_LENGTH = 100;
 
@@ -21,8 +21,9 @@ export function projectPoint(pose: HandPose, point: HandPoint, angle = pose.hand
   const [radial, distal, palmar] = point;
   const roll = toRadians(pose.roll);
   const lateral = radial * Math.cos(roll) + palmar * Math.sin(roll);
-  const transform = createTransform(pose.wrist, angle, getHandScale(pose));
-  return transform([distal, lateral * getSideSign(pose)]);
+  const scale = getHandScale(pose);
+  const axisPoint = movePoint(pose.wrist, angle, distal * scale);
+  return movePoint(axisPoint, angle + 90, lateral * getSideSign(pose) * scale);
 }
 
 /** Returns how far `point` lies toward the viewer from the wrist, in hand space units. */

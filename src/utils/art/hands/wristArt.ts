@@ -18,6 +18,7 @@ function createAssistedStretchArt(stretch: AssistedStretch): ArtDefinition {
   return {
     motion: { kind: 'hold', travelMs: 2000 },
     stillProgress: 1,
+    keyframeCount: 4,
     buildFrame: (progress) => {
       const pose = getHandPose(stretch.stretchedHand, progress);
       return [
@@ -44,6 +45,7 @@ export const WRIST_ART: Record<string, ArtDefinition> = {
   'prayer-stretch': {
     motion: { kind: 'hold', travelMs: 2200 },
     stillProgress: 1,
+    keyframeCount: 4,
     buildFrame: buildPrayerStretchFrame,
   },
   'finger-glides': {
@@ -55,6 +57,7 @@ export const WRIST_ART: Record<string, ArtDefinition> = {
   'wrist-side-bends': {
     motion: { kind: 'repeat', travelMs: 1500, holdMs: 400, restMs: 400 },
     stillProgress: 0,
+    keyframeCount: 7,
     buildFrame: buildSideBendsFrame,
   },
   'forearm-turns': {
