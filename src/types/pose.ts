@@ -19,7 +19,8 @@ export type LimbPose = (
   tipBend?: number;
 };
 
-export type HandShape = 'open' | 'flat' | 'grip';
+/** `flat` rests on a surface with its thumb toward the viewer; `edgeOn` hides the thumb. */
+export type HandShape = 'open' | 'flat' | 'edgeOn' | 'grip';
 
 export type ArmPose = LimbPose & {
   hand?: HandShape;
@@ -134,7 +135,7 @@ interface ViewPose<View, Figure, Area> {
   motion: ArtMotion;
   /** Defaults to 0 for an alternating motion and to 1 otherwise. */
   stillProgress?: number;
-  /** Frames sampled for the animation, 9 by default. A limb should turn at most 20° between two. */
+  /** Frames sampled for the animation, 5 by default. A limb should turn at most 20° between two. */
   sampleCount?: number;
   /** `center` is the scene point in the middle of the view box. */
   camera: { center: Point; scale: number };

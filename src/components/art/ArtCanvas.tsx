@@ -18,13 +18,7 @@ export function ArtCanvas({ artAsset, size, isMirrored, children }: ArtCanvasPro
       style={[styles.canvas, { width: size, height: size }, isMirrored && styles.mirrored]}
       testID={`art-${artAsset}`}
     >
-      <Svg
-        width={size}
-        height={size}
-        viewBox={PATH_VIEW_BOX}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      >
+      <Svg width={size} height={size} viewBox={PATH_VIEW_BOX}>
         {children}
       </Svg>
     </View>

@@ -22,7 +22,7 @@ export const STANDING_SIDE: SideFigure = {
   farLeg: { target: [5, -8.4], tipAngle: 0 },
 };
 
-/** Seated and without legs, for crops above the waist. */
+/** For crops above the hips. */
 export const UPPER_BODY_FRONT: FrontFigure = {
   hip: [0, -54],
   spineTilts: [0, 0, 0],
@@ -34,11 +34,6 @@ export const UPPER_BODY_FRONT: FrontFigure = {
   headNod: 0,
   shoulderOffset: [0, 0],
   leftArm: { angles: [77, 87] },
-};
-
-export const SEATED_FRONT: FrontFigure = {
-  ...UPPER_BODY_FRONT,
-  leftLeg: { joint: [12, -35], target: [11, -1], tipAngle: 0 },
 };
 
 export const STANDING_FRONT: FrontFigure = {

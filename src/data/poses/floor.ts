@@ -148,7 +148,7 @@ export const FLOOR_POSES: Record<string, Pose> = {
       ...SUPINE,
       shoulderShift: [0, 1],
       nearArm: { target: [8, 8], space: 'nearShin', hand: 'grip', lengthScales: [0.85, 0.85] },
-      farArm: { target: [13, 3], space: 'nearShin', hand: 'grip' },
+      farArm: { target: [11, 4], space: 'nearShin', hand: 'grip' },
       farLeg: { target: [60, -8], tipAngle: 0 },
     },
     keyframes: [
@@ -165,7 +165,7 @@ export const FLOOR_POSES: Record<string, Pose> = {
     figure: {
       ...SUPINE,
       shoulderShift: [0, 1],
-      nearArm: { target: [26, 2], space: 'farThigh', hand: 'grip' },
+      nearArm: { target: [21, 3], space: 'farThigh', hand: 'grip' },
     },
     keyframes: [
       {

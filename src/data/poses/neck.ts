@@ -24,7 +24,7 @@ export const NECK_POSES: Record<string, Pose> = {
       { neckTilt: -6, headTilt: 11 },
     ],
     areas: ['nape'],
-    arrow: { from: [212, 124], to: [170, 124] },
+    arrow: { from: [208, 130], to: [164, 130] },
   },
   'side-neck-stretch': {
     ...FRONT_CROP,
@@ -32,7 +32,7 @@ export const NECK_POSES: Record<string, Pose> = {
     hasClosedEyes: true,
     keyframes: [{}, { neckTilt: -16, headTilt: -19 }],
     areas: [['right', 'neck']],
-    arrow: { from: [182, 84], to: [146, 34], sweep: -60 },
+    arrow: { from: [172, 62], to: [118, 28], sweep: -55 },
   },
   'neck-rotation': {
     ...FRONT_CROP,
@@ -67,7 +67,7 @@ export const NECK_POSES: Record<string, Pose> = {
     motion: { kind: 'repeat', travelMs: 4000, holdMs: 500, restMs: 500 },
     stillProgress: 0.5,
     hasClosedEyes: true,
-    sampleCount: 13,
+    sampleCount: 9,
     keyframes: [
       { neckTilt: -16, headTilt: -18 },
       { neckTilt: -11, headTilt: -10, headNod: 0.75, headTurn: -0.2 },

@@ -1,9 +1,9 @@
 import type { FrontFigure, Pose } from '../../types/pose';
-import { HOLD, SEATED_FRONT, SEATED_SIDE } from './baseFigures';
+import { HOLD, SEATED_SIDE, UPPER_BODY_FRONT } from './baseFigures';
 
 /** Seated with the knees toward screen-right and the chest toward the viewer. */
 const SEATED_THREE_QUARTER: FrontFigure = {
-  ...SEATED_FRONT,
+  ...UPPER_BODY_FRONT,
   hip: [0, -50],
   leftLeg: { joint: [-31, -48], target: [-29, -6], toeDirection: 'inward', tipAngle: 180 },
   rightLeg: {
@@ -46,6 +46,7 @@ export const SEATED_BACK_POSES: Record<string, Pose> = {
     camera: { center: [9, -85], scale: 1.15 },
     props: [['floor'], ['chairSide', -7]],
     figure: { ...SEATED_THREE_QUARTER, chestTurn: 15, headTurn: 0.45 },
+    sampleCount: 7,
     keyframes: [
       { leftArm: { angles: [30, -70] } },
       { shoulderOffset: [0, -3], spineScale: 1.03, leftArm: { angles: [-74, -90] } },
@@ -73,10 +74,10 @@ export const SEATED_BACK_POSES: Record<string, Pose> = {
         chestTurn: -26,
         headTurn: -1,
         leftArm: { joint: [33, -72], target: [24, -49], tipAngle: 100, hand: 'grip' },
-        rightArm: { joint: [20, -71], target: [15, -54], tipAngle: 115 },
+        rightArm: { joint: [17, -69], target: [5, -54], tipAngle: 138 },
       },
     ],
-    areas: [['left', 'waist']],
+    areas: [['right', 'waist']],
     arrow: { from: [82, 62], to: [38, 62], sweep: 60 },
   },
   'seated-cat-cow': {

@@ -1,5 +1,5 @@
 import type { ArmPose, LegPose, Pose, SidePose } from '../../types/pose';
-import { HOLD, SEATED_FRONT, SEATED_SIDE } from './baseFigures';
+import { HOLD, SEATED_SIDE, UPPER_BODY_FRONT } from './baseFigures';
 
 const HAND_ON_SEAT: ArmPose = { target: [3, -45], hand: 'grip', tipAngle: 85 };
 const NEAR_LEG_DOWN: LegPose = { angles: [1, 92], tipBend: -2 };
@@ -31,7 +31,7 @@ export const SEATED_LEG_POSES: Record<string, Pose> = {
     camera: { center: [-4, -74], scale: 1.3 },
     props: [['floor'], ['chairFront']],
     figure: {
-      ...SEATED_FRONT,
+      ...UPPER_BODY_FRONT,
       hip: [0, -60],
       rightLeg: { joint: [11, -36], target: [10, -1], tipAngle: 0, isFar: true },
     },
@@ -69,7 +69,7 @@ export const SEATED_LEG_POSES: Record<string, Pose> = {
     ...CHAIR_SCENE,
     motion: { kind: 'alternate', travelMs: 1400, holdMs: 1000 },
     camera: { center: [26, -72], scale: 1.27 },
-    sampleCount: 13,
+    sampleCount: 11,
     keyframes: [
       { nearLeg: { angles: [-1, 4], tipBend: 6 } },
       {},

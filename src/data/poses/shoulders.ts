@@ -1,16 +1,18 @@
-import type { Pose } from '../../types/pose';
-import { HOLD, SEATED_FRONT, SEATED_SIDE, STANDING_FRONT, UPPER_BODY_FRONT } from './baseFigures';
+import type { FrontFigure, Pose } from '../../types/pose';
+import { HOLD, SEATED_SIDE, STANDING_FRONT, UPPER_BODY_FRONT } from './baseFigures';
+
+const TORSO_WITH_HIPS: FrontFigure = { ...UPPER_BODY_FRONT, leftLeg: { angles: [86, 90] } };
 
 export const SHOULDER_POSES: Record<string, Pose> = {
   'shoulder-rolls': {
     view: 'side',
     motion: { kind: 'cycle', travelMs: 3200 },
-    stillProgress: 0.25,
+    stillProgress: 1 / 3,
     camera: { center: [0, -93], scale: 1.85 },
     props: [['chairSide', -2]],
     figure: SEATED_SIDE,
     hasClosedEyes: true,
-    sampleCount: 17,
+    sampleCount: 13,
     keyframes: [
       { shoulderShift: [0, 3.8], spineTilts: [0, 1, 4] },
       { shoulderShift: [-90, 4.6] },
@@ -42,7 +44,7 @@ export const SHOULDER_POSES: Record<string, Pose> = {
     motion: HOLD,
     camera: { center: [14, -108], scale: 2.05 },
     props: [],
-    figure: { ...SEATED_FRONT, chestTurn: 16 },
+    figure: { ...TORSO_WITH_HIPS, chestTurn: 16 },
     keyframes: [
       {
         leftArm: { angles: [146, 156], lengthScales: [1.05, 0.9], isHandFlipped: true },
@@ -73,7 +75,7 @@ export const SHOULDER_POSES: Record<string, Pose> = {
     motion: { kind: 'repeat', travelMs: 1200, holdMs: 2000, restMs: 800 },
     camera: { center: [0, -106], scale: 2.1 },
     props: [],
-    figure: SEATED_FRONT,
+    figure: TORSO_WITH_HIPS,
     keyframes: [
       {
         shoulderOffset: [1.2, 0],

@@ -26,7 +26,7 @@ export const STANDING_POSES: Record<string, Pose> = {
       { hip: [35, -95.8], nearArm: { angles: [86, 76] } },
     ],
     areas: ['quadriceps'],
-    arrow: { from: [168, 106], to: [180, 56], sweep: -35 },
+    arrow: { from: [178, 104], to: [186, 56], sweep: -30 },
   },
   'standing-side-bend': {
     view: 'front',
@@ -132,8 +132,8 @@ export const STANDING_POSES: Record<string, Pose> = {
     props: [['floor'], ['wallSide', 82]],
     figure: {
       ...STANDING_SIDE,
-      nearArm: { target: [79, -122], hand: 'flat', tipAngle: -90 },
-      farArm: { target: [79, -130], hand: 'flat', tipAngle: -90 },
+      nearArm: { target: [79, -122], hand: 'edgeOn', tipAngle: -90 },
+      farArm: { target: [79, -130], hand: 'edgeOn', tipAngle: -90 },
       nearLeg: { target: [-26, -8], tipAngle: 0 },
       farLeg: { target: [40, -8.4], tipAngle: 0 },
     },
@@ -154,7 +154,7 @@ export const STANDING_POSES: Record<string, Pose> = {
       spineTilts: [4, 2, 0],
       shoulderShift: [130, 2],
       nearArm: { target: [46, 7], space: 'nearShin', hand: 'grip', lengthScales: [0.92, 0.92] },
-      farArm: { target: [50.6, -134], hand: 'flat', tipAngle: -90 },
+      farArm: { target: [50.6, -134], hand: 'edgeOn', tipAngle: -90 },
       farLeg: { target: [2, -8], tipAngle: 0 },
     },
     keyframes: [

@@ -29,6 +29,8 @@ interface PaintProps {
   fill: string;
   stroke: string;
   strokeWidth: number;
+  strokeLinecap: 'round';
+  strokeLinejoin: 'round';
 }
 
 /** Shapes with both a fill and a stroke stay apart: merged, a hidden outline would show through. */
@@ -134,5 +136,7 @@ export function getPaintProps(paint: Paint, colors: ArtColors): PaintProps {
     fill: paint.fill ? colors[paint.fill] : 'none',
     stroke: paint.stroke ? colors[paint.stroke] : 'none',
     strokeWidth: (paint.strokeWidth ?? 0) * PATH_SCALE,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
   };
 }

@@ -81,17 +81,6 @@ export function createStretchBand(
   };
 }
 
-/** Returns the mark of a stretched area: a spindle from `start` to `end`, `width` wide at `middle`. */
-export function createStretchMark(
-  start: Point,
-  middle: Point,
-  end: Point,
-  width: number,
-  opacity = 1,
-): ArtShape {
-  return createStretchBand([start, middle, end], width, opacity);
-}
-
 export function transformShapes(shapes: readonly ArtShape[], transform: Transform): ArtShape[] {
   return shapes.map((shape) => ({
     ...shape,

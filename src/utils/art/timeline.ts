@@ -2,7 +2,6 @@ import type { ArtMotion } from '../../types/art';
 
 /** A hold that starts from its still frame first leaves the pose over this duration. */
 const HOLD_RELEASE_MS = 600;
-const STILL_SEARCH_STEP_MS = 10;
 
 interface Phase {
   from: number;
@@ -72,16 +71,16 @@ export function getProgress(timeline: Timeline, elapsedMs: number): number {
   return 1;
 }
 
-/** Returns the earliest elapsed time at which `timeline` is closest to `progress`. */
+/** Returns the earliest elapsed time at which `timeline` reaches `progress`. */
 export function findElapsedMs(timeline: Timeline, progress: number): number {
-  let closestMs = 0;
-  let smallestError = Infinity;
-  for (let elapsedMs = 0; elapsedMs < timeline.durationMs; elapsedMs += STILL_SEARCH_STEP_MS) {
-    const error = Math.abs(getProgress(timeline, elapsedMs) - progress);
-    if (error < smallestError) {
-      closestMs = elapsedMs;
-      smallestError = error;
+  let phaseStartMs = 0;
+  for (const { from, to, durationMs } of timeline.phases) {
+    const easedRatio = (progress - from) / (to - from);
+    if (easedRatio >= 0 && easedRatio <= 1) {
+      const ratio = timeline.isEased ? Math.acos(1 - 2 * easedRatio) / Math.PI : easedRatio;
+      return phaseStartMs + ratio * durationMs;
     }
+    phaseStartMs += durationMs;
   }
-  return closestMs;
+  throw new RangeError(`progress must be from 0 to 1, but is ${progress}.`);
 }

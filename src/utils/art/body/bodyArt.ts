@@ -7,7 +7,7 @@ import { STANDING_POSES } from '../../../data/poses/standing';
 import type { ArtDefinition, ArtShape } from '../../../types/art';
 import type { Pose } from '../../../types/pose';
 import { ART_SIZE, transformShapes } from '../shapes';
-import { clampNumber, createTransform } from '../vector';
+import { clampNumber, type Transform } from '../vector';
 import type { FigureStyle } from './figureStyle';
 import { buildFrontFigure } from './frontFigure';
 import { interpolateFigure } from './keyframes';
@@ -15,7 +15,7 @@ import { buildPoseArrow } from './poseArrow';
 import { buildProp } from './props';
 import { buildSideFigure } from './sideFigure';
 
-const DEFAULT_SAMPLE_COUNT = 9;
+const DEFAULT_SAMPLE_COUNT = 5;
 
 function getStillProgress(pose: Pose): number {
   return pose.stillProgress ?? (pose.motion.kind === 'alternate' ? 0 : 1);
@@ -62,27 +62,25 @@ function buildArrows({ arrow, secondHalf }: Pose, progress: number): ArtShape[] 
   ];
 }
 
-function buildPoseFrame(pose: Pose, progress: number): ArtShape[] {
-  const { center, scale } = pose.camera;
-  const camera = createTransform(
-    [ART_SIZE / 2 - center[0] * scale, ART_SIZE / 2 - center[1] * scale],
-    0,
-    scale,
-  );
-  const props = pose.props.flatMap(([kind, x]) => buildProp(kind, x));
-  return [
-    ...transformShapes(props, camera),
-    ...buildArrows(pose, progress),
-    ...transformShapes(buildFigure(pose, progress), camera),
-  ];
-}
-
 function createPoseArt(pose: Pose): ArtDefinition {
+  const { center, scale } = pose.camera;
+  const camera: Transform = (point) => [
+    ART_SIZE / 2 + (point[0] - center[0]) * scale,
+    ART_SIZE / 2 + (point[1] - center[1]) * scale,
+  ];
+  let props: ArtShape[] | undefined;
   return {
     motion: pose.motion,
     stillProgress: getStillProgress(pose),
     keyframeCount: pose.sampleCount ?? DEFAULT_SAMPLE_COUNT,
-    buildFrame: (progress) => buildPoseFrame(pose, progress),
+    buildFrame: (progress) => {
+      props ??= transformShapes(
+        pose.props.flatMap(([kind, x]) => buildProp(kind, x)),
+        camera,
+      );
+      const figure = transformShapes(buildFigure(pose, progress), camera);
+      return [...props, ...buildArrows(pose, progress), ...figure];
+    },
   };
 }
 

@@ -102,9 +102,9 @@ export function buildFrontFigure(
     ),
   );
   const fold = createParabola([
-    spine.waist([10, 3]),
-    spine.waist([5, 5.6]),
-    spine.waist([-1, 6.4]),
+    spine.waist([10, 4.2]),
+    spine.waist([5, 6.4]),
+    spine.waist([-1, 7.2]),
   ]);
   const pelvis = createClosedCurve([...right.pelvisEdge, ...traceLeftEdge(left.pelvisEdge)]);
   const neck = createClosedCurve([...right.neckEdge, ...traceLeftEdge(left.neckEdge)]);

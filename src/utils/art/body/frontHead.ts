@@ -13,7 +13,7 @@ type Landmark = readonly [x: number, y: number, leadingX: number, trailingX: num
 // prettier-ignore
 const LANDMARKS = {
   bun: [0, -18.2, -6, 6, -15],
-  skull: [0, -3.6, -0.8, 0.8, -1],
+  skull: [0, -3.6, 0.2, -0.2, -1],
   parting: [0, -10.4, 6, -6, -2.4],
   chin: [0, 14.8, 5.2, -5.2, 18.3],
   ear: [11, 3.6, 7, 7.4, 4.6],
@@ -34,7 +34,7 @@ const CURVES = {
   closedEye: [[2.8, 1.7, 7.9, -3.5, 8.2], [4.7, 2.8, 9, -1.8, 9.2], [6.6, 1.7, 10.1, 0, 7.9]],
   eyelash: [[4.3, 1, 8.8, -2.1, 7.6], [5.4, 1.2, 9.4, -1, 7.8], [6.4, 1.2, 10.1, 0, 7.8]],
   brow: [[2.8, -1.6, 8, -3.6, 5.5], [4.7, -2.1, 9, -1.8, 5], [6.5, -1.4, 10, 0, 5.4]],
-  strand: [[2.6, -12.6, 5.6, -2.4, -8], [5.8, -8.8, 8, 2.4, -3.6], [9.8, -6.2, 9.9, 8.4, -1.2]],
+  strand: [[2.6, -12.6, 6.4, -2.4, -8], [5.8, -9, 9, 2.4, -3.6], [9.8, -6.2, 10.8, 8.4, -1.2]],
 } satisfies Record<string, Landmark[]>;
 
 // prettier-ignore
@@ -82,12 +82,10 @@ export function buildFrontHead(turn: number, nod: number, hasClosedEyes: boolean
     createOutlinedShape([face], 'skin'),
     createFill(createEllipsePair(LANDMARKS.cheek, 2.1, 1.5), 'blush'),
     createLines(
-      [
-        createParabola(BUN_STRAND.map(bun)),
-        ...[CURVES.strand, CURVES.brow].flatMap(createCurvePair),
-      ],
+      [createParabola(BUN_STRAND.map(bun)), ...createCurvePair(CURVES.strand)],
       'hairShine',
     ),
+    createLines(createCurvePair(CURVES.brow), 'hair'),
     createLines(createCurvePair(hasClosedEyes ? CURVES.closedEye : CURVES.eyelash)),
     ...(hasClosedEyes ? [] : [createFill(createEllipsePair(LANDMARKS.eye, 1.15, 1.25), 'outline')]),
     createLines([nose, mouth], 'lips'),

@@ -20,7 +20,7 @@ const OUTLINES = {
   closedEye: [[5.4, 1.4], [7.1, 2.6], [9, 2]],
   eyelash: [[6, 1.1], [7, 1], [8.2, 0.9]],
   brow: [[5.8, -1.8], [7.6, -2.4], [9.3, -2.1]],
-  mouth: [[7.8, 8.6], [9.1, 9.5], [10.6, 9.6]],
+  mouth: [[7.5, 8.5], [8.7, 9.4], [10.1, 9.6]],
 } satisfies Record<string, Anchor[]>;
 
 /** Returns the head in profile, centered on the origin and facing +x. */
@@ -31,15 +31,12 @@ export function buildProfileHead(hasClosedEyes: boolean): ArtShape[] {
     createFill([createEllipse([5.6, 6.2], 2.4, 1.8)], 'blush'),
     createOutlinedShape([createClosedCurve(OUTLINES.hair)], 'hair'),
     createLines(
-      [
-        OUTLINES.upperStrand,
-        OUTLINES.middleStrand,
-        OUTLINES.lowerStrand,
-        OUTLINES.bunStrand,
-        OUTLINES.brow,
-      ].map(createParabola),
+      [OUTLINES.upperStrand, OUTLINES.middleStrand, OUTLINES.lowerStrand, OUTLINES.bunStrand].map(
+        createParabola,
+      ),
       'hairShine',
     ),
+    createLines([createParabola(OUTLINES.brow)], 'hair'),
     createOutlinedShape([createOpenCurve(OUTLINES.ear)], 'skin'),
     createLines([createParabola(hasClosedEyes ? OUTLINES.closedEye : OUTLINES.eyelash)]),
     ...(hasClosedEyes ? [] : [createFill([createEllipse([7.8, 1.7], 1, 1.25)], 'outline')]),

@@ -38,7 +38,7 @@ function buildChairSide(): ArtShape[] {
     createCapsule([-15, -38], [-19, -80], 2.2, 1.6),
   ];
   const panels = [
-    createCapsule([-16, -37.4], [25, -37.4], 3),
+    createCapsule([-16, -38.6], [25, -40], 3.4),
     createCapsule([-17.4, -67], [-20, -87], 3),
   ];
   return [createFill(frame, 'propShade'), createFill(panels, 'prop')];

@@ -14,9 +14,9 @@ import { ARM_LENGTHS, LEG_LENGTHS, type Limb, solveLimb, solveSpine, type Spine 
 
 // prettier-ignore
 const LEG_PROFILES: readonly BoneProfile[] = [
-  { widths: [[0.35, 9, 9.9]] },
-  { jointRadii: [9.6, 12.8], widths: [[0.15, 9.7, 12], [0.38, 9.3, 9.2], [0.76, 7.5, 6.9]] },
-  { jointRadii: [6.5, 5], widths: [[0.28, 5.4, 6.7], [0.62, 4.1, 4.9], [0.86, 3.6, 3.7]] },
+  { widths: [[0.35, 9, 8.8]] },
+  { jointRadii: [9.6, 13], widths: [[0.15, 9.7, 12.4], [0.38, 9.3, 9.2], [0.76, 7.8, 6.8]] },
+  { jointRadii: [6.3, 5.2], widths: [[0.28, 5.4, 6.7], [0.62, 4.1, 4.9], [0.86, 3.6, 3.7]] },
 ];
 
 function buildNeck({ collar, neck, head }: Spine): ArtShape[] {
@@ -39,9 +39,9 @@ function buildNeck({ collar, neck, head }: Spine): ArtShape[] {
 
 function buildShirt({ hem, waist, ribs, bust, chest, collar }: Spine): ArtShape[] {
   const contour = createClosedCurve([
-    createCorner(hem([-11.7, 0])),
-    waist([-9.6, 0]),
-    ribs([-9.4, 0]),
+    createCorner(hem([-10.8, 0])),
+    waist([-8.8, 0]),
+    ribs([-9.1, 0]),
     bust([-10.4, 0]),
     chest([-10.2, 0]),
     createCorner(collar([-6.2, -1.2])),
