@@ -7,7 +7,9 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 import { COLORS_BY_SCHEME, type ColorScheme } from '../src/constants/colors';
+import { MOVES } from '../src/data/catalog';
 import { ART_BY_ASSET } from '../src/utils/art/registry';
+import { TINT_BY_POSITION } from '../src/utils/routineArt';
 import { renderLabel, renderTile, type Tile } from './poseSheets/tiles';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots', 'poses');
@@ -29,7 +31,8 @@ interface Sheet {
 function getStillTile(artAsset: string): Pick<Tile, 'artAsset' | 'progress' | 'tint'> {
   const art = ART_BY_ASSET[artAsset];
   if (!art) throw new Error(`No art is registered for artAsset "${artAsset}".`);
-  return { artAsset, progress: art.stillProgress, tint: 'tintGreen' };
+  const position = MOVES.find((move) => move.artAsset === artAsset)?.position ?? 'seated';
+  return { artAsset, progress: art.stillProgress, tint: TINT_BY_POSITION[position] };
 }
 
 /** Lays out the still frames of `artAssets` in a grid. */

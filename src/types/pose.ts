@@ -135,7 +135,7 @@ interface ViewPose<View, Figure, Area> {
   motion: ArtMotion;
   /** Defaults to 0 for an alternating motion and to 1 otherwise. */
   stillProgress?: number;
-  /** Frames sampled for the animation, 5 by default. A limb should turn at most 20° between two. */
+  /** Frames sampled for the animation, 5 by default. A limb should turn at most 30° between two. */
   sampleCount?: number;
   /** `center` is the scene point in the middle of the view box. */
   camera: { center: Point; scale: number };

@@ -113,7 +113,7 @@ export const FLOOR_POSES: Record<string, Pose> = {
       },
     ],
     areas: ['lowerBack'],
-    arrow: { from: [92, 76], to: [42, 86], sweep: -50 },
+    arrow: { from: [102, 66], to: [50, 74], sweep: -50 },
   },
   'pelvic-tilt': {
     ...MAT_SCENE,
@@ -125,7 +125,7 @@ export const FLOOR_POSES: Record<string, Pose> = {
       nearArm: { joint: [-27, -12], target: [-15, -23], hand: 'flat', tipAngle: -6 },
     },
     keyframes: [
-      { hip: [0, -11], spineTilts: [-56, -98, -112], neckTilt: 36 },
+      { hip: [0, -11.5], spineTilts: [-64, -98, -108], neckTilt: 30 },
       { hip: [0, -13], spineTilts: [-104, -90, -86], neckTilt: 6 },
     ],
     areas: ['lowerBack'],

@@ -58,6 +58,7 @@ export const SEATED_LEG_POSES: Record<string, Pose> = {
     motion: { kind: 'repeat', travelMs: 1100, holdMs: 500, restMs: 500 },
     camera: { center: [68, -38], scale: 2.2 },
     stillProgress: 0,
+    sampleCount: 7,
     keyframes: [
       { nearLeg: { angles: [-2, 24], tipBend: -20 } },
       { nearLeg: { angles: [-2, 24], tipBend: 58 } },

@@ -1,9 +1,9 @@
 import type { ArmPose, Pose } from '../../types/pose';
 import { HOLD, STANDING_FRONT, STANDING_SIDE } from './baseFigures';
 
-const ARM_OVERHEAD: ArmPose = { angles: [-98, -142], tipBend: -10 };
+const ARM_OVERHEAD: ArmPose = { angles: [-106, -150], tipBend: -10 };
 const ARM_AT_SIDE: ArmPose = { angles: [78, 86], tipBend: 0 };
-const ARM_DOWN_THIGH: ArmPose = { angles: [88, 108], tipBend: 0 };
+const ARM_DOWN_THIGH: ArmPose = { angles: [90, 112], tipBend: 0 };
 
 export const STANDING_POSES: Record<string, Pose> = {
   'sit-to-stand': {
@@ -34,29 +34,29 @@ export const STANDING_POSES: Record<string, Pose> = {
     camera: { center: [0, -103], scale: 1 },
     props: [['floor']],
     figure: { ...STANDING_FRONT, leftArm: ARM_AT_SIDE, rightArm: ARM_AT_SIDE },
-    sampleCount: 25,
+    sampleCount: 17,
     keyframes: [
       {
-        hip: [4, -95.6],
-        spineTilts: [-2, -15, -30],
+        hip: [6, -95.2],
+        spineTilts: [-3, -19, -38],
         neckTilt: -4,
         leftArm: ARM_DOWN_THIGH,
         rightArm: ARM_OVERHEAD,
       },
       {},
       {
-        hip: [-4, -95.6],
-        spineTilts: [2, 15, 30],
+        hip: [-6, -95.2],
+        spineTilts: [3, 19, 38],
         neckTilt: 4,
         leftArm: ARM_OVERHEAD,
         rightArm: ARM_DOWN_THIGH,
       },
     ],
     areas: [['right', 'flank']],
-    arrow: { from: [64, 50], to: [46, 98], sweep: -50 },
+    arrow: { from: [60, 56], to: [46, 104], sweep: -50 },
     secondHalf: {
       areas: [['left', 'flank']],
-      arrow: { from: [176, 50], to: [194, 98], sweep: 50 },
+      arrow: { from: [180, 56], to: [194, 104], sweep: 50 },
     },
   },
   'standing-back-extension': {
