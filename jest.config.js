@@ -25,7 +25,10 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
     transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
     moduleNameMapper: {
-      // Phones load this package's src/; its prebuilt output throws on reorder.
+      // Phones load these packages' src/. Their prebuilt output lacks compiled worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
       '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
     },
   };

@@ -1,7 +1,9 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import appConfig from '../../app.json';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
+import type { IconName } from '../components/common/Icon';
 import { NoticeCard } from '../components/common/NoticeCard';
 import { Screen, ScrollContent } from '../components/common/Screen';
 import { AppearanceGroup } from '../components/settings/AppearanceGroup';
@@ -15,8 +17,6 @@ import { type DocumentId, DOCUMENTS } from '../data/documents';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppDispatch } from '../hooks/useStore';
 import { eraseAllData } from '../state/eraseAllData';
-import type { IconName } from '../components/common/Icon';
-import { useRoute } from '@react-navigation/native';
 
 const DOCUMENT_ROWS: { documentId: DocumentId; icon: IconName }[] = [
   { documentId: 'safety', icon: 'heart' },

@@ -8,9 +8,13 @@ const PHONES = [
   { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
 ];
 
-async function setSafeAreaInsets(page: Page, insets: { top: number; bottom: number }) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+/** Pads the element from which react-native-safe-area-context reads the insets in a browser. */
+async function setSafeAreaInsets(page: Page, { top, bottom }: { top: number; bottom: number }) {
+  await page.addInitScript((padding) => {
+    const sheet = new CSSStyleSheet();
+    sheet.insertRule(`[style*="safe-area-inset"] { padding: ${padding} !important }`);
+    document.adoptedStyleSheets = [sheet];
+  }, `${top}px 0 ${bottom}px`);
 }
 
 for (const { width, height, insets } of PHONES) {

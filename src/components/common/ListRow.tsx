@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ColorToken } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
 import { AppText } from './AppText';
-import type { ColorToken } from '../../constants/colors';
 
 interface ListRowProps {
   leading: ReactNode;

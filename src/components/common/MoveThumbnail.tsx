@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ColorToken } from '../../constants/colors';
 import { RADIUS } from '../../constants/layout';
 import { useColors } from '../../context/ThemeContext';
 import type { Move } from '../../types/move';
 import { TINT_BY_POSITION } from '../../utils/routineArt';
 import { PoseArt } from '../art/PoseArt';
-import type { ColorToken } from '../../constants/colors';
 
 interface ArtFrameProps {
   move: Move;

@@ -10,6 +10,7 @@ import type { ToastMessage } from '../../state/slices/toast';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
 const DURATION_MS: Record<ToastMessage['tone'], number> = {
@@ -25,15 +26,22 @@ const ICONS: Record<ToastMessage['tone'], IconName> = {
   error: 'alert-circle',
 };
 
-function ToastCard({ tone, text, deletedSession }: ToastMessage): ReactNode {
+function ToastCard({
+  message,
+  onDismiss,
+}: {
+  message: ToastMessage;
+  onDismiss: () => void;
+}): ReactNode {
+  const { tone, text, deletedSession } = message;
   const dispatch = useAppDispatch();
   return (
-    <Card background="inverseSurface" style={[styles.card, !deletedSession && styles.passive]}>
+    <Card background="inverseSurface" style={styles.card}>
       <Icon name={ICONS[tone]} color={tone === 'success' ? 'inversePrimary' : 'onInverseSurface'} />
       <AppText role="alert" preset="label" color="onInverseSurface" style={styles.text}>
         {text}
       </AppText>
-      {deletedSession && (
+      {deletedSession ? (
         <Touchable
           accessibilityLabel="Undo"
           onPress={() => dispatch(restoreSession(deletedSession))}
@@ -43,6 +51,13 @@ function ToastCard({ tone, text, deletedSession }: ToastMessage): ReactNode {
             Undo
           </AppText>
         </Touchable>
+      ) : (
+        <IconButton
+          icon="close"
+          color="onInverseSurface"
+          accessibilityLabel="Dismiss"
+          onPress={onDismiss}
+        />
       )}
     </Card>
   );
@@ -73,11 +88,11 @@ export function ToastHost(): ReactNode {
       ref={container}
       placement="top"
       // The library applies the top inset on iOS only.
-      offsetTop={(Platform.OS === 'android' ? insets.top : 0) + SPACING.xs}
+      offsetTop={(Platform.OS === 'ios' ? 0 : insets.top) + SPACING.xs}
       // The swipe gesture would take taps away from Undo.
       swipeEnabled={false}
       animationDuration={isReducedMotion ? 0 : TRANSITION_MS}
-      renderToast={({ data }) => <ToastCard {...data} />}
+      renderToast={({ data, onHide }) => <ToastCard message={data} onDismiss={onHide} />}
     />
   );
 }
@@ -87,12 +102,9 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
     marginHorizontal: SCREEN_MARGIN,
-    paddingHorizontal: SPACING.lg,
+    paddingStart: SPACING.lg,
   },
-  // Lets taps reach the header controls under the toast.
-  passive: { pointerEvents: 'none' },
-  text: { flex: 1, paddingVertical: SPACING.lg },
-  action: { justifyContent: 'center', minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  text: { flex: 1, marginStart: SPACING.md, paddingVertical: SPACING.lg },
+  action: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg },
 });
