@@ -30,6 +30,14 @@ function BrowserTimePicker({
   );
 }
 
+/** react-native-web paints the thumb of a checked Switch teal; phones use `thumbColor`. */
+export function BrowserStyles(): ReactNode {
+  const { switchThumb } = COLORS_BY_SCHEME.light;
+  return (
+    <style>{`div:has(+ input[role='switch']) { background: ${switchThumb} !important }`}</style>
+  );
+}
+
 /** Replaces the native controls that do nothing in a browser. */
 export const BROWSER_STAND_INS = {
   dialogs: {

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { DevSettings, Linking, Platform } from 'react-native';
 import { App } from '../App';
 import type { AppServices } from '../src/services/appServices';
+import { BrowserStyles } from './browserStandIns';
 import { createDevServices, SCENARIO_NAMES } from './createDevServices';
 
 function DevApp(): ReactNode {
@@ -23,7 +24,12 @@ function DevApp(): ReactNode {
     }
   }, []);
 
-  return services && <App services={services} />;
+  return (
+    <>
+      {Platform.OS === 'web' && <BrowserStyles />}
+      {services && <App services={services} />}
+    </>
+  );
 }
 
 registerRootComponent(DevApp);

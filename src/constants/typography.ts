@@ -13,6 +13,12 @@ export const TEXT_PRESETS = {
     lineHeight: 62,
     fontVariant: ['tabular-nums'],
   },
+  countdownSmall: {
+    fontFamily: FONT_FAMILY.bold,
+    fontSize: 40,
+    lineHeight: 46,
+    fontVariant: ['tabular-nums'],
+  },
   display: { fontFamily: FONT_FAMILY.bold, fontSize: 28, lineHeight: 34 },
   headline: { fontFamily: FONT_FAMILY.bold, fontSize: 24, lineHeight: 30 },
   title: { fontFamily: FONT_FAMILY.bold, fontSize: 20, lineHeight: 26 },

@@ -8,7 +8,7 @@ import { FieldError } from '../components/builder/FieldError';
 import { FieldLabel } from '../components/builder/FieldLabel';
 import { MovePicker } from '../components/builder/MovePicker';
 import { NameField } from '../components/builder/NameField';
-import { SaveBar } from '../components/builder/SaveBar';
+import { TotalBar } from '../components/common/TotalBar';
 import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
 import { Screen } from '../components/common/Screen';
@@ -78,7 +78,14 @@ export function BuilderScreen({ navigation, route }: RootScreenProps<'Builder'>)
   const addButton = <Button variant="tonal" icon="add" label="Add moves" onPress={openPicker} />;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Screen footer={<SaveBar steps={draft.steps} onSave={submitDraft} />}>
+      <Screen
+        isFooterRaised
+        footer={
+          <TotalBar label="Total" steps={draft.steps}>
+            <Button isExpanded label="Save" onPress={submitDraft} />
+          </TotalBar>
+        }
+      >
         <ScreenHeader title={route.params ? 'Edit routine' : 'New routine'} />
         <DraggableFlatList
           ref={list}
@@ -113,11 +120,7 @@ export function BuilderScreen({ navigation, route }: RootScreenProps<'Builder'>)
           }
           ListEmptyComponent={
             <Card style={styles.emptyCard}>
-              <StatusMessage
-                moveId="standing-side-bend"
-                artSize={140}
-                title="Pick your first moves"
-              >
+              <StatusMessage moveId="standing-side-bend" title="Pick your first moves">
                 {addButton}
               </StatusMessage>
             </Card>
@@ -132,7 +135,7 @@ export function BuilderScreen({ navigation, route }: RootScreenProps<'Builder'>)
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
   header: { gap: SPACING.sm, marginBottom: SPACING.sm },
-  emptyCard: { paddingVertical: SPACING.sm },
+  emptyCard: { flexGrow: 1, marginBottom: SPACING.sm },
 });

@@ -31,7 +31,7 @@ function EmptyHistory(): ReactNode {
       {TITLE}
       <StatusMessage
         moveId="overhead-reach"
-        artSize={200}
+        artHeightRatio={0.28}
         title="No sessions yet — start a 4-minute break."
       >
         <Button

@@ -12,8 +12,8 @@ import { useStartSession } from '../hooks/useStartSession';
 import type { BodyPart, Move } from '../types/move';
 import type { TabParamList } from '../types/navigation';
 import { buildFocusPlan, EMPTY_FILTER, filterMoves } from '../utils/focusSession';
-import { formatCount, formatDuration } from '../utils/format';
-import { sumSeconds } from '../utils/routine';
+import { formatCount } from '../utils/format';
+import { TotalBar } from '../components/common/TotalBar';
 
 const LIMIT_MARKER = { id: 'session-limit' };
 type GridItem = Move | typeof LIMIT_MARKER;
@@ -25,7 +25,9 @@ function Library({ initialBodyParts }: { initialBodyParts: BodyPart[] }): ReactN
   const moves = filterMoves(filter);
   const plan = buildFocusPlan(filter);
   const isCapped = moves.length > MAX_FOCUS_MOVES;
-  const summary = `${formatCount(plan.steps.length, 'move')}, ${formatDuration(sumSeconds(plan.steps))}`;
+  const countLabel = isCapped
+    ? `First ${MAX_FOCUS_MOVES} of ${moves.length}`
+    : formatCount(moves.length, 'move');
   const items: GridItem[] = [...moves];
   if (isCapped) items.splice(MAX_FOCUS_MOVES, 0, LIMIT_MARKER);
 
@@ -43,20 +45,17 @@ function Library({ initialBodyParts }: { initialBodyParts: BodyPart[] }): ReactN
   return (
     <Screen
       hasTabBar
+      isFooterRaised
       footer={
-        <>
-          {isCapped && (
-            <AppText preset="captionStrong" color="onSurfaceVariant" isCentered>
-              {`First ${MAX_FOCUS_MOVES} of ${moves.length}`}
-            </AppText>
-          )}
+        <TotalBar label={countLabel} steps={plan.steps}>
           <Button
+            isExpanded
             icon="play"
-            label={moves.length > 0 ? `Run these · ${summary}` : 'Run these'}
+            label="Run these"
             disabled={moves.length === 0}
             onPress={() => startSession(plan)}
           />
-        </>
+        </TotalBar>
       }
     >
       <MoveGrid

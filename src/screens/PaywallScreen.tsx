@@ -20,8 +20,8 @@ import type { PurchasablePlan } from '../types/entitlement';
 import type { RootScreenProps } from '../types/navigation';
 
 const STORE_NAME = Platform.OS === 'android' ? 'Google Play' : 'the App Store';
-const PENDING_NOTE = 'Your purchase is waiting for approval. There is no need to buy again.';
-const RENEWAL_TERMS = `A purchase is required to use Uncrick. Subscriptions renew automatically until you cancel in ${STORE_NAME}.`;
+const PENDING_NOTE = 'Waiting for approval. No need to buy again.';
+const RENEWAL_TERMS = `A purchase is required. Subscriptions renew automatically until you cancel in ${STORE_NAME}.`;
 
 function getBuyLabel({ plan, price }: PlanOffer): string {
   const { period } = PLAN_DETAILS[plan];
@@ -85,7 +85,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
             <Card>
               <StatusMessage
                 moveId="distance-gaze"
-                artSize={104}
+                artHeightRatio={0.12}
                 title="Connect to load plans"
                 description="The store can't be reached."
               />
@@ -109,6 +109,6 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
 const styles = StyleSheet.create({
   body: { flex: 1 },
   closeButton: { position: 'absolute', start: SPACING.xs, zIndex: 1 },
-  content: { gap: SPACING.lg, paddingBottom: SPACING.sm },
+  content: { paddingBottom: 0 },
   actions: { gap: SPACING.sm },
 });

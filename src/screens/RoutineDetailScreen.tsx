@@ -29,6 +29,7 @@ export function RoutineDetailScreen({ route }: RootScreenProps<'RoutineDetail'>)
   const coverMove = getCoverMove(routine);
   return (
     <Screen
+      isFooterRaised
       footer={
         <Button
           label="Start"
@@ -57,7 +58,7 @@ export function RoutineDetailScreen({ route }: RootScreenProps<'RoutineDetail'>)
           </View>
           <BadgeRow>
             {listMainBodyParts(routine.steps).map((bodyPart) => (
-              <Badge key={bodyPart} label={capitalizeText(bodyPart)} />
+              <Badge key={bodyPart} preset="captionStrong" label={capitalizeText(bodyPart)} />
             ))}
           </BadgeRow>
         </Card>
@@ -77,5 +78,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.lg,
     borderRadius: RADIUS.featured,
   },
-  titleBlock: { alignSelf: 'stretch' },
+  titleBlock: { alignSelf: 'stretch', paddingHorizontal: SPACING.sm },
 });

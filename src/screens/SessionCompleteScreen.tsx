@@ -2,15 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
+import { MoveThumbnail } from '../components/common/MoveThumbnail';
 import { NoticeCard } from '../components/common/NoticeCard';
 import { Screen, ScrollContent } from '../components/common/Screen';
 import { StreakCard } from '../components/streak/StreakCard';
 import { CompletionMark } from '../components/summary/CompletionMark';
 import { SessionStats } from '../components/summary/SessionStats';
 import { StepOutcomes } from '../components/summary/StepOutcomes';
-import { SPACING } from '../constants/layout';
+import { RADIUS, SPACING } from '../constants/layout';
 import { useServices } from '../context/ServicesContext';
+import { getMove } from '../data/catalog';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { selectExtendsStreak, selectStreak } from '../state/slices/history';
 import { closeSession, discardSession, selectSaveStatus } from '../state/slices/sessionSave';
@@ -22,6 +25,7 @@ function Summary({ player }: { player: PlayerState }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { dialogs } = useServices();
+  const artSize = useIsShortWindow() ? 88 : 176;
   const session = buildSession(player);
   const saveStatus = useAppSelector(selectSaveStatus);
   const streak = useAppSelector(selectStreak);
@@ -54,9 +58,17 @@ function Summary({ player }: { player: PlayerState }): ReactNode {
     <Screen footer={footer}>
       <ScrollContent>
         <View style={styles.header}>
-          <CompletionMark />
+          {session.completed ? (
+            <CompletionMark size={artSize} />
+          ) : (
+            <MoveThumbnail
+              move={getMove('closed-eye-rest')}
+              size={artSize}
+              borderRadius={RADIUS.pill}
+            />
+          )}
           <AppText role="heading" preset="display" isCentered style={styles.title}>
-            {player.status === 'finished' ? 'Session complete' : 'Session ended'}
+            {session.completed ? 'Session complete' : 'Session ended'}
           </AppText>
           <AppText color="onSurfaceVariant" isCentered>
             {session.routineName}
@@ -96,7 +108,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: SPACING.sm,
   },
-  title: { marginTop: SPACING.lg },
+  title: { marginTop: SPACING.sm },
 });

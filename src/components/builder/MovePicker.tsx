@@ -61,6 +61,7 @@ function PickerContent({ draft, onClose }: PickerContentProps): ReactNode {
 
   return (
     <Screen
+      isFooterRaised
       footer={
         <>
           {isFull && hasRefusedMove && <FieldError message={STEP_LIMIT_MESSAGE} />}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorToken } from '../../constants/colors';
 import { RADIUS, SPACING } from '../../constants/layout';
+import type { TextPreset } from '../../constants/typography';
 import { useColors } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -9,6 +10,7 @@ import { Icon, type IconName } from './Icon';
 interface BadgeProps {
   label: string;
   icon?: IconName;
+  preset?: TextPreset;
   color?: ColorToken;
   background?: ColorToken;
 }
@@ -16,13 +18,14 @@ interface BadgeProps {
 export function Badge({
   label,
   icon,
+  preset = 'label',
   color = 'onSurface',
   background = 'surface',
 }: BadgeProps): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: useColors()[background] }]}>
       {icon && <Icon name={icon} color={color} size={16} />}
-      <AppText preset="label" color={color} style={styles.label}>
+      <AppText preset={preset} color={color} style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -13,11 +13,7 @@ export function ErrorScreen({
   return (
     <Screen>
       <ScrollContent>
-        <StatusMessage
-          moveId="shoulder-shrugs"
-          title={title}
-          description="Nothing on your phone was erased."
-        >
+        <StatusMessage moveId="shoulder-shrugs" title={title} description="Nothing was erased.">
           <Button label="Retry" icon="refresh" onPress={onRetry} />
         </StatusMessage>
       </ScrollContent>

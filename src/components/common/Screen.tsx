@@ -9,6 +9,8 @@ interface ScreenProps {
   children: ReactNode;
   /** Controls pinned below the content. */
   footer?: ReactNode;
+  /** Sets the footer apart from a long list that scrolls behind it. */
+  isFooterRaised?: boolean;
   /** The tab bar then covers the bottom inset. */
   hasTabBar?: boolean;
   background?: ColorToken;
@@ -18,20 +20,24 @@ interface ScreenProps {
 export function Screen({
   children,
   footer,
+  isFooterRaised = false,
   hasTabBar = false,
   background = 'background',
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const backgroundColor = useColors()[background];
+  const colors = useColors();
+  const raisedStyle = [
+    styles.raised,
+    { backgroundColor: colors.surface, borderColor: colors.outline },
+  ];
   return (
-    <View
-      style={[
-        styles.screen,
-        { backgroundColor, paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom },
-      ]}
-    >
+    <View style={[styles.screen, { backgroundColor: colors[background], paddingTop: insets.top }]}>
       {children}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <View
+        style={[isFooterRaised && raisedStyle, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}
+      >
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
     </View>
   );
 }
@@ -53,7 +59,8 @@ export function ScrollContent({ children, isCentered, style }: ScrollContentProp
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  footer: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md },
+  raised: { borderTopWidth: StyleSheet.hairlineWidth },
+  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md },
   content: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_MARGIN, paddingTop: SPACING.sm },
   centered: { justifyContent: 'center' },
 });

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { getMove } from '../../data/catalog';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from './AppText';
 import { MoveThumbnail } from './MoveThumbnail';
 
+const MAX_TEXT_WIDTH = 224;
+
 interface StatusMessageProps {
   moveId: string;
-  artSize?: number;
+  /** The art's share of the window height. */
+  artHeightRatio?: number;
   title: string;
   description?: string;
   /** The action that resolves the state. */
@@ -17,15 +21,18 @@ interface StatusMessageProps {
 /** An empty, waiting or error state. */
 export function StatusMessage({
   moveId,
-  artSize = 168,
+  artHeightRatio = 0.2,
   title,
   description,
   children,
 }: StatusMessageProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const spacing = useIsShortWindow() ? SPACING.sm : SPACING.lg;
+  const artSize = Math.round(height * artHeightRatio);
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { gap: spacing, paddingVertical: spacing }]}>
       <MoveThumbnail move={getMove(moveId)} size={artSize} borderRadius={RADIUS.pill} />
-      <View style={styles.text}>
+      <View style={[styles.text, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <AppText role="heading" preset="title" isCentered>
           {title}
         </AppText>
@@ -45,8 +52,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xl,
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
   },
-  text: { gap: SPACING.xs, maxWidth: 300 },
+  text: { gap: SPACING.xs, width: '100%' },
 });

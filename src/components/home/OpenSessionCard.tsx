@@ -45,7 +45,7 @@ export function OpenSessionCard(): ReactNode {
       icon="pause"
       tone="warning"
       title="Pick up where you left off"
-      description={`${player.routineName} · move ${player.index + 1} of ${player.steps.length}`}
+      description={`Move ${player.index + 1} of ${player.steps.length} · ${player.routineName}`}
     >
       <Button isExpanded variant="tonal" label="End" onPress={handleEnd} />
       <Button isExpanded label="Resume" onPress={handleResume} />

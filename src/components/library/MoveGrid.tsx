@@ -47,7 +47,11 @@ export function MoveGrid<Item extends { id: string }>({
       // An incomplete last row needs the height share of its missing cell.
       ListFooterComponent={<View style={{ height: (items.length % columnCount) * length }} />}
       ListEmptyComponent={
-        <StatusMessage moveId="shoulder-shrugs" artSize={120} title="No moves for this area">
+        <StatusMessage
+          moveId="shoulder-shrugs"
+          artHeightRatio={0.16}
+          title="No moves for this area"
+        >
           <Button
             variant="tonal"
             label="Clear filters"

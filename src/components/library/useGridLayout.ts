@@ -19,6 +19,6 @@ export function useGridLayout(): GridLayout {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = useIsLargeText() ? 1 : 2;
   const cardWidth = (width - 2 * SCREEN_MARGIN + GRID_GAP) / columnCount - GRID_GAP;
-  const captionHeight = CAPTION_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) + SPACING.xs;
+  const captionHeight = CAPTION_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) + SPACING.sm;
   return { columnCount, cardWidth, rowHeight: Math.ceil(cardWidth + captionHeight) + GRID_GAP };
 }

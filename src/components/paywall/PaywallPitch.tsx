@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { getMove } from '../../data/catalog';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { COVER_MOVE_IDS } from '../../utils/routineArt';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -13,18 +14,20 @@ const BENEFITS = [
   'Your own routines and full history',
 ];
 
-/** On a shorter window the art would push the plans out of view. */
-const MIN_HEIGHT_FOR_ART = 780;
+/** The window height that the text, plans and actions take. The art gets the rest. */
+const CONTENT_HEIGHT = { short: 590, regular: 700 };
+const MIN_ART_SIZE = 64;
 
 export function PaywallPitch(): ReactNode {
-  const { height } = useWindowDimensions();
-  const hasArt = height >= MIN_HEIGHT_FOR_ART;
-  const artSize = Math.min(80 + (height - MIN_HEIGHT_FOR_ART) / 3, 128);
-  const sideArt = { size: artSize * 0.76, borderRadius: RADIUS.card };
+  const { width, height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
+  const freeHeight = height - CONTENT_HEIGHT[isShortWindow ? 'short' : 'regular'];
+  const artSize = Math.min(freeHeight, width * 0.35);
+  const sideArt = { size: artSize * 0.62, borderRadius: RADIUS.card };
 
   return (
     <View style={styles.pitch}>
-      {hasArt && (
+      {artSize >= MIN_ART_SIZE && (
         <View style={styles.row}>
           <MoveThumbnail move={getMove(COVER_MOVE_IDS.morning)} {...sideArt} />
           <MoveThumbnail
@@ -37,7 +40,7 @@ export function PaywallPitch(): ReactNode {
       )}
       <AppText
         role="heading"
-        preset={hasArt ? 'display' : 'headline'}
+        preset={isShortWindow ? 'title' : 'display'}
         isCentered
         style={styles.heading}
       >
@@ -47,7 +50,7 @@ export function PaywallPitch(): ReactNode {
         {BENEFITS.map((benefit) => (
           <View key={benefit} style={styles.row}>
             <Icon name="checkmark-circle" color="primary" size={20} />
-            <AppText preset={hasArt ? 'body' : 'detail'} style={styles.benefit}>
+            <AppText preset={isShortWindow ? 'detail' : 'body'} style={styles.benefit}>
               {benefit}
             </AppText>
           </View>
@@ -58,7 +61,7 @@ export function PaywallPitch(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pitch: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+  pitch: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   // Keeps the heading clear of the close button.
   heading: { marginHorizontal: 32 },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorToken } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { PlayerState } from '../../types/player';
 import { capitalizeText, formatClockDuration, formatCount } from '../../utils/format';
 import { getCurrentMove, getRemainingSeconds, getSide, isSwitchingSides } from '../../utils/player';
@@ -19,11 +20,7 @@ function getStatusLabel(player: PlayerState): StatusLabel {
   const side = getSide(player);
   const sideText = side && `${capitalizeText(side)} side`;
   if (player.status === 'paused') {
-    return {
-      text: sideText ? `Paused · ${sideText}` : 'Paused',
-      color: 'onSurface',
-      icon: 'pause',
-    };
+    return { text: sideText ? `Paused · ${sideText}` : 'Paused', color: 'onSurface' };
   }
   if (player.phase === 'ready') return { text: 'Get ready', color: 'primary' };
   if (player.phase === 'transition') return { text: 'Next up', color: 'highlightText' };
@@ -42,38 +39,46 @@ interface PlayerCaptionProps {
 /** The status, countdown, move name and cue below the ring. */
 export function PlayerCaption({ player, onOpenMove }: PlayerCaptionProps): ReactNode {
   const move = getCurrentMove(player);
+  const isShortWindow = useIsShortWindow();
   const status = getStatusLabel(player);
   const remainingSeconds = getRemainingSeconds(player);
 
   return (
     <View style={styles.caption}>
-      <View style={styles.row}>
-        {status.icon && <Icon name={status.icon} color={status.color} />}
-        <AppText preset="title" color={status.color} isCentered style={styles.wrapping}>
-          {status.text}
+      <View style={isShortWindow ? styles.inlineClock : styles.caption}>
+        <View style={styles.row}>
+          {status.icon && <Icon name={status.icon} color={status.color} />}
+          <AppText preset="title" color={status.color} isCentered style={styles.wrapping}>
+            {status.text}
+          </AppText>
+        </View>
+        <AppText
+          role="timer"
+          accessibilityLabel={`${formatCount(remainingSeconds, 'second')} left`}
+          preset={isShortWindow ? 'countdownSmall' : 'countdown'}
+          color={player.status === 'paused' ? 'onSurfaceVariant' : 'onSurface'}
+          maxFontSizeMultiplier={1.2}
+        >
+          {player.phase === 'running' ? formatClockDuration(remainingSeconds) : remainingSeconds}
         </AppText>
       </View>
-      <AppText
-        role="timer"
-        accessibilityLabel={`${formatCount(remainingSeconds, 'second')} left`}
-        preset="countdown"
-        color={player.status === 'paused' ? 'onSurfaceVariant' : 'onSurface'}
-        maxFontSizeMultiplier={1.2}
-      >
-        {player.phase === 'running' ? formatClockDuration(remainingSeconds) : remainingSeconds}
-      </AppText>
       <Touchable
         accessibilityLabel={`${move.name}, show instructions`}
         hitSlop={SPACING.md}
         onPress={onOpenMove}
         style={styles.row}
       >
-        <AppText preset="headline" isCentered style={styles.wrapping}>
+        <AppText preset={isShortWindow ? 'title' : 'headline'} isCentered style={styles.wrapping}>
           {move.name}
         </AppText>
         <Icon name="information-circle-outline" color="onSurfaceVariant" />
       </Touchable>
-      <AppText color="onSurfaceVariant" isCentered style={styles.cue}>
+      <AppText
+        preset={isShortWindow ? 'detail' : 'body'}
+        color="onSurfaceVariant"
+        isCentered
+        style={styles.cue}
+      >
         {move.cue}
       </AppText>
     </View>
@@ -83,6 +88,13 @@ export function PlayerCaption({ player, onOpenMove }: PlayerCaptionProps): React
 const styles = StyleSheet.create({
   caption: { alignItems: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  inlineClock: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.md,
+  },
   wrapping: { flexShrink: 1 },
   cue: { marginTop: SPACING.xs },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useAppDispatch } from '../../hooks/useStore';
 import {
   pauseSession,
@@ -13,6 +14,8 @@ import { IconButton } from '../common/IconButton';
 
 export function PlayerControls({ player }: { player: PlayerState }): ReactNode {
   const dispatch = useAppDispatch();
+  const mainSize = useIsShortWindow() ? 64 : 76;
+  const sideSize = mainSize * 0.75;
   const isPaused = player.status === 'paused';
   return (
     <View style={styles.row}>
@@ -20,7 +23,7 @@ export function PlayerControls({ player }: { player: PlayerState }): ReactNode {
         icon="play-skip-back"
         accessibilityLabel="Previous"
         background="surface"
-        size={56}
+        size={sideSize}
         onPress={() => void dispatch(restartPreviousStep())}
       />
       <IconButton
@@ -28,7 +31,7 @@ export function PlayerControls({ player }: { player: PlayerState }): ReactNode {
         accessibilityLabel={isPaused ? 'Resume' : 'Pause'}
         color="onPrimary"
         background="primary"
-        size={76}
+        size={mainSize}
         onPress={() => void dispatch(isPaused ? resumeSession() : pauseSession())}
       />
       <IconButton
@@ -37,7 +40,7 @@ export function PlayerControls({ player }: { player: PlayerState }): ReactNode {
           player.phase === 'running' ? 'Skip' : `Skip ${getCurrentMove(player).name}`
         }
         background="surface"
-        size={56}
+        size={sideSize}
         onPress={() => void dispatch(skipStep())}
       />
     </View>

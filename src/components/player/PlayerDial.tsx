@@ -10,7 +10,7 @@ import { ArtFrame } from '../common/MoveThumbnail';
 import { CountdownRing } from './CountdownRing';
 
 const MIN_SIZE = 168;
-const MAX_SIZE = 360;
+const MAX_SIZE = 380;
 const ART_INSET = 17;
 
 function getRingColor(player: PlayerState): ColorToken {

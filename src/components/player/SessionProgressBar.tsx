@@ -16,7 +16,7 @@ export function SessionProgressBar({ player }: { player: PlayerState }): ReactNo
   return (
     <View aria-hidden style={styles.bar}>
       {player.steps.map((_, index) => (
-        <View key={index} style={[styles.segment, { backgroundColor: colors.outline }]}>
+        <View key={index} style={[styles.segment, { backgroundColor: colors.progressTrack }]}>
           <View
             style={{
               width: `${100 * getStepProgress(player, index)}%`,

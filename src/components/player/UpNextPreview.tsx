@@ -18,13 +18,19 @@ export function UpNextPreview({ player }: { player: PlayerState }): ReactNode {
 
   if (player.status === 'ready' && getCurrentMove(player).floor) {
     return (
-      <Button variant="text" icon="play" label="Start now" onPress={() => dispatch(skipReady())} />
+      <Button
+        variant="text"
+        icon="play"
+        label="Start now"
+        style={styles.row}
+        onPress={() => dispatch(skipReady())}
+      />
     );
   }
   const prefix = player.phase === 'running' ? 'Next: ' : 'Then: ';
   return (
     <View style={styles.row}>
-      {nextMove && <MoveThumbnail move={nextMove} size={40} />}
+      {nextMove && <MoveThumbnail move={nextMove} size={36} />}
       <AppText color="onSurfaceVariant" style={styles.text}>
         {nextMove ? prefix : 'Last move'}
         {nextMove && <AppText preset="bodyStrong">{nextMove.name}</AppText>}
@@ -40,6 +46,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.md,
     minHeight: MIN_TOUCH_SIZE,
+    marginBottom: -SPACING.sm,
   },
   text: { flexShrink: 1 },
 });

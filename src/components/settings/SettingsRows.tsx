@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { ActivityIndicator, Switch, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
 import { useColors } from '../../context/ThemeContext';
 import { Icon, type IconName } from '../common/Icon';
 import { IconTile, type IconTone } from '../common/IconTile';
@@ -61,22 +61,38 @@ interface SwitchRowProps extends RowProps {
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const colors = useColors();
   const [requestedValue, setRequestedValue] = useState<boolean | null>(null);
+  const displayedValue = requestedValue ?? isOn;
 
-  async function handleValueChange(value: boolean): Promise<void> {
-    setRequestedValue(value);
-    await onChange(value);
+  async function toggleValue(): Promise<void> {
+    setRequestedValue(!isOn);
+    await onChange(!isOn);
     setRequestedValue(null);
   }
 
-  const trailing = (
-    <Switch
-      accessibilityLabel={rowProps.title}
-      value={requestedValue ?? isOn}
-      onValueChange={handleValueChange}
-      trackColor={{ false: colors.switchTrack, true: colors.primary }}
-      ios_backgroundColor={colors.switchTrack}
-      thumbColor={colors.switchThumb}
-    />
+  // The whole row is the control, which gives it a full-size touch target.
+  const indicator = (
+    <View aria-hidden style={styles.indicator}>
+      <Switch
+        value={displayedValue}
+        trackColor={{ false: colors.switchTrack, true: colors.primary }}
+        ios_backgroundColor={colors.switchTrack}
+        thumbColor={colors.switchThumb}
+      />
+    </View>
   );
-  return <InfoRow {...rowProps} trailing={<View>{trailing}</View>} />;
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={displayedValue}
+      accessibilityLabel={rowProps.title}
+      accessibilityHint={rowProps.description}
+      onPress={toggleValue}
+    >
+      <InfoRow {...rowProps} trailing={indicator} />
+    </Touchable>
+  );
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});

@@ -62,6 +62,16 @@ export function StreakCard({ isExtended = false, note }: StreakCardProps): React
   const { current, best } = useAppSelector(selectStreak);
   return (
     <Card style={styles.card}>
+      {note ? (
+        <View style={styles.summary}>
+          {isExtended && (
+            <Badge label="+1" preset="title" color="highlightText" background="tintAmber" />
+          )}
+          <AppText preset="label" style={styles.note}>
+            {note}
+          </AppText>
+        </View>
+      ) : null}
       <View style={styles.row}>
         <View
           accessible
@@ -76,14 +86,6 @@ export function StreakCard({ isExtended = false, note }: StreakCardProps): React
         </View>
         <LastSevenDays />
       </View>
-      {note ? (
-        <View style={styles.summary}>
-          {isExtended && <Badge label="+1" color="highlightText" background="tintAmber" />}
-          <AppText preset="detail" color="onSurfaceVariant" style={styles.note}>
-            {note}
-          </AppText>
-        </View>
-      ) : null}
     </Card>
   );
 }
