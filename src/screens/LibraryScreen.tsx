@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
+import { TotalBar } from '../components/common/TotalBar';
 import { MoveCard } from '../components/library/MoveCard';
 import { MoveGrid } from '../components/library/MoveGrid';
 import { SessionLimitCard } from '../components/library/SessionLimitCard';
@@ -13,7 +14,6 @@ import type { BodyPart, Move } from '../types/move';
 import type { TabParamList } from '../types/navigation';
 import { buildFocusPlan, EMPTY_FILTER, filterMoves } from '../utils/focusSession';
 import { formatCount } from '../utils/format';
-import { TotalBar } from '../components/common/TotalBar';
 
 const LIMIT_MARKER = { id: 'session-limit' };
 type GridItem = Move | typeof LIMIT_MARKER;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/layout';
 import { useColors } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { BODY_PARTS, POSITIONS } from '../../types/move';
 import type { MoveFilter } from '../../utils/focusSession';
 import { capitalizeText } from '../../utils/format';
@@ -44,8 +45,6 @@ function toggleItem<Item>(items: Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
 
-const BODY_PART_ROWS = [BODY_PARTS.slice(0, 4), BODY_PARTS.slice(4)];
-
 interface FilterChipsProps {
   filter: MoveFilter;
   onFilterChange: (filter: MoveFilter) => void;
@@ -53,9 +52,12 @@ interface FilterChipsProps {
 
 export function FilterChips({ filter, onFilterChange }: FilterChipsProps): ReactNode {
   const { bodyParts, positions, isOfficeOnly } = filter;
+  const bodyPartRows = useIsLargeText()
+    ? [BODY_PARTS]
+    : [BODY_PARTS.slice(0, 4), BODY_PARTS.slice(4)];
   return (
     <View>
-      {BODY_PART_ROWS.map((row) => (
+      {bodyPartRows.map((row) => (
         <View key={row[0]} style={styles.bodyPartRow}>
           {row.map((bodyPart) => (
             <Chip

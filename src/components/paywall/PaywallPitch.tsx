@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { getMove } from '../../data/catalog';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { COVER_MOVE_IDS } from '../../utils/routineArt';
 import { AppText } from '../common/AppText';
@@ -21,6 +22,7 @@ const MIN_ART_SIZE = 64;
 export function PaywallPitch(): ReactNode {
   const { width, height } = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
+  const separator = useIsLargeText() ? ' ' : '\n';
   const freeHeight = height - CONTENT_HEIGHT[isShortWindow ? 'short' : 'regular'];
   const artSize = Math.min(freeHeight, width * 0.35);
   const sideArt = { size: artSize * 0.62, borderRadius: RADIUS.card };
@@ -44,7 +46,7 @@ export function PaywallPitch(): ReactNode {
         isCentered
         style={styles.heading}
       >
-        {'Feel looser in\nfour minutes a day'}
+        {`Feel looser in${separator}four minutes a day`}
       </AppText>
       <View style={styles.benefits}>
         {BENEFITS.map((benefit) => (
