@@ -20,10 +20,11 @@ const LIGHT_ART_COLORS = {
   prop: '#D9C3A3',
   propShade: '#C2A883',
   mat: '#B7BBEA',
+  matShade: '#979CD8',
   ground: '#2B2A3312',
   arrow: '#D96400',
-  stretch: '#FF8A2B',
-  stretchHalo: '#FF9D4752',
+  stretch: '#FF9A3C',
+  stretchHalo: '#FFB05C59',
 };
 
 /** The role of a color in the art. */
@@ -47,6 +48,7 @@ const DARK_ART_COLORS: ArtColors = {
   prop: '#7F7663',
   propShade: '#655D4D',
   mat: '#555B96',
+  matShade: '#414677',
   ground: '#FFFFFF14',
   arrow: '#FFB74D',
 };

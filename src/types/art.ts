@@ -21,6 +21,19 @@ export interface ArtShape {
   opacity?: number;
 }
 
+/** A direction arrow, in view box units. */
+export interface ArtArrow {
+  from: Point;
+  to: Point;
+  /** Clockwise turn from tail to head, in degrees. The default is a straight arrow. */
+  sweep?: number;
+  /** Scales the arc's distance from its chord, for a rotation seen in perspective. */
+  arcScale?: number;
+  isDoubleHeaded?: boolean;
+  /** Adds the mirror image, for a move that both sides make at once. */
+  isPaired?: boolean;
+}
+
 /** How the progress of a piece of art changes over time. Every travel but `cycle` is eased. */
 export type ArtMotion =
   /** Travels from 0 to 1 once and stays. */
@@ -36,8 +49,10 @@ export interface ArtDefinition {
   motion: ArtMotion;
   /** Progress of the frame that thumbnails and reduced motion show. */
   stillProgress: number;
-  /** Number of evenly spaced frames that the animation interpolates between. The default is 13. */
-  keyframeCount?: number;
+  /** Number of evenly spaced frames that the animation interpolates between. */
+  sampleCount: number;
+  /** Returns the shapes that lie behind every frame and never move. */
+  buildBackground?: () => ArtShape[];
   /**
    * Returns the shapes at `progress` (0 to 1), back to front. Only coordinates and opacity may
    * depend on `progress`: the number, order and paint of shapes, contours and points are constant.

@@ -1,4 +1,4 @@
-import type { ArtMotion, Point } from './art';
+import type { ArtArrow, ArtMotion, Point } from './art';
 
 // Poses use scene units: the floor is y = 0, y grows downward and the standing figure is about 200
 // tall. Angles are in degrees: 0 points along +x and 90 points down. Tilts are clockwise from upright.
@@ -20,10 +20,10 @@ export type LimbPose = (
 };
 
 /** `flat` rests on a surface with its thumb toward the viewer; `edgeOn` hides the thumb. */
-export type HandShape = 'open' | 'flat' | 'edgeOn' | 'grip';
+export type HandGesture = 'open' | 'flat' | 'edgeOn' | 'grip';
 
 export type ArmPose = LimbPose & {
-  hand?: HandShape;
+  hand?: HandGesture;
   /** Moves the thumb to the hand's clockwise side. */
   isHandFlipped?: boolean;
   /** For the right arm of a front view: passes under the left arm and holds it from the front. */
@@ -35,6 +35,8 @@ export type LegPose = LimbPose & {
   toeBend?: number;
   /** Foreshortening of the foot. */
   footScale?: number;
+  /** In a side view, puts the toes on the shin's other side, for a leg turned out at the hip. */
+  isTurnedOut?: boolean;
   /** In a front view, draws the foot in profile with its toes away from or toward the midline. */
   toeDirection?: 'outward' | 'inward';
   /** In a front view, draws the leg behind the other one and a shade darker. */
@@ -112,23 +114,13 @@ export type PropKind =
   | 'floor'
   | 'chairSide'
   | 'chairFront'
+  | 'stool'
   | 'desk'
   | 'wallSide'
   | 'wallBehind'
   | 'matSide'
   | 'matFront'
   | 'matAbove';
-
-/** A circular arc in view box units. */
-export interface PoseArrow {
-  from: Point;
-  to: Point;
-  /** Clockwise turn from tail to head, in degrees. The default is a straight arrow. */
-  sweep?: number;
-  isDoubleHeaded?: boolean;
-  /** Adds the mirror image, for a move that both sides make at once. */
-  isPaired?: boolean;
-}
 
 interface ViewPose<View, Figure, Area> {
   view: View;
@@ -144,9 +136,9 @@ interface ViewPose<View, Figure, Area> {
   /** Overrides of `figure`, evenly spaced from progress 0 to 1. */
   keyframes: readonly Partial<Figure>[];
   areas: readonly Area[];
-  arrow: PoseArrow;
+  arrow: ArtArrow;
   /** Replaces `areas`, and `arrow` if it has one, above progress 0.5. */
-  secondHalf?: { areas: readonly Area[]; arrow?: PoseArrow };
+  secondHalf?: { areas: readonly Area[]; arrow?: ArtArrow };
   isBarefoot?: boolean;
   hasClosedEyes?: boolean;
 }

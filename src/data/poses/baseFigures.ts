@@ -23,6 +23,13 @@ export const STANDING_SIDE: SideFigure = {
 };
 
 /** For crops above the hips. */
+export const UPPER_BODY_SIDE: SideFigure = {
+  ...SEATED_SIDE,
+  nearArm: { angles: [86, 62] },
+  farLeg: undefined,
+};
+
+/** For crops above the hips. */
 export const UPPER_BODY_FRONT: FrontFigure = {
   hip: [0, -54],
   spineTilts: [0, 0, 0],
@@ -33,7 +40,7 @@ export const UPPER_BODY_FRONT: FrontFigure = {
   headTurn: 0,
   headNod: 0,
   shoulderOffset: [0, 0],
-  leftArm: { angles: [77, 87] },
+  leftArm: { angles: [80, 100] },
 };
 
 export const STANDING_FRONT: FrontFigure = {

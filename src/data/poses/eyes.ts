@@ -65,6 +65,15 @@ export const PROFILE_PORTRAIT = {
   sleeve: [[-7, 27.6], [-7.9, 33], [-7.8, 44, 0], [4.6, 44, 0], [3.8, 33], [2.4, 28]],
 } satisfies Record<string, Anchor[]>;
 
+/** Details of a single enlarged eye that is centered on x = 0, in head space. */
+// prettier-ignore
+export const EYE_INSET = {
+  crease: [[-2, 0], [0, -0.7], [2, 0]],
+  lashes: [
+    [[-1.6, 2.7], [-2, 3.5]], [[-0.6, 3.1], [-0.75, 4]], [[0.6, 3.1], [0.75, 4]], [[1.6, 2.7], [2, 3.5]],
+  ],
+} satisfies { crease: Anchor[]; lashes: Anchor[][] };
+
 /** The screen-right half of what the character leans on, in head space. */
 // prettier-ignore
 export const RESTING_PROPS = {

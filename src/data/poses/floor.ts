@@ -3,7 +3,6 @@ import { HOLD, UPPER_BODY_FRONT } from './baseFigures';
 
 const MAT_SCENE = {
   view: 'side',
-  props: [['floor'], ['matSide']],
   isBarefoot: true,
   hasClosedEyes: true,
 } satisfies Partial<SidePose>;
@@ -15,8 +14,8 @@ const SUPINE: SideFigure = {
   headTilt: 4,
   shoulderShift: [180, 2],
   nearArm: { joint: [-16, -2], target: [11, -1], hand: 'flat', tipAngle: 0 },
-  nearLeg: { target: [44, -7], tipAngle: 0 },
-  farLeg: { target: [50, -9], tipAngle: 0 },
+  nearLeg: { target: [36, -7], tipAngle: 0 },
+  farLeg: { target: [40, -10], tipAngle: 0 },
 };
 
 const PALM_ON_FLOOR = { hand: 'flat', tipAngle: 0 } as const;
@@ -74,7 +73,8 @@ export const FLOOR_POSES: Record<string, Pose> = {
     ...MAT_SCENE,
     motion: { kind: 'repeat', travelMs: 3000, holdMs: 700, restMs: 700 },
     stillProgress: 0,
-    camera: { center: [17, -40], scale: 1.27 },
+    camera: { center: [17, -39], scale: 1.29 },
+    props: [['matSide', 14]],
     figure: { ...KNEELING, farLeg: { joint: [6, -8], target: [-37, -7], tipAngle: 166 } },
     keyframes: [
       {
@@ -93,13 +93,14 @@ export const FLOOR_POSES: Record<string, Pose> = {
       },
     ],
     areas: ['spine'],
-    arrow: { from: [122, 68], to: [122, 32] },
-    secondHalf: { areas: ['spine'], arrow: { from: [122, 46], to: [122, 82] } },
+    arrow: { from: [118, 60], to: [118, 26] },
+    secondHalf: { areas: ['spine'], arrow: { from: [118, 40], to: [118, 74] } },
   },
   'childs-pose': {
     ...MAT_SCENE,
     motion: { kind: 'hold', travelMs: 3000 },
-    camera: { center: [11, -24], scale: 1.42 },
+    camera: { center: [10, -29], scale: 1.42 },
+    props: [['matSide', 10]],
     figure: { ...KNEELING, farArm: { ...PALM_ON_FLOOR, target: [66, -9] }, isHeadInFront: true },
     keyframes: [
       { hip: [-15, -48], spineTilts: [92, 98, 102], neckTilt: -10, shoulderShift: [-40, 4] },
@@ -113,12 +114,13 @@ export const FLOOR_POSES: Record<string, Pose> = {
       },
     ],
     areas: ['lowerBack'],
-    arrow: { from: [102, 66], to: [50, 74], sweep: -50 },
+    arrow: { from: [112, 56], to: [58, 60], sweep: -50 },
   },
   'pelvic-tilt': {
     ...MAT_SCENE,
     motion: { kind: 'repeat', travelMs: 1400, holdMs: 2000, restMs: 900 },
-    camera: { center: [-12, -24], scale: 1.28 },
+    camera: { center: [-20, -23], scale: 1.42 },
+    props: [['matSide', -20]],
     figure: {
       ...SUPINE,
       shoulderShift: [0, 0],
@@ -134,8 +136,13 @@ export const FLOOR_POSES: Record<string, Pose> = {
   'glute-bridge': {
     ...MAT_SCENE,
     motion: { kind: 'repeat', travelMs: 1800, holdMs: 1200, restMs: 700 },
-    camera: { center: [-14, -26], scale: 1.3 },
-    figure: SUPINE,
+    camera: { center: [-17, -27], scale: 1.34 },
+    props: [['matSide', -15]],
+    figure: {
+      ...SUPINE,
+      nearLeg: { target: [42, -7], tipAngle: 0 },
+      farLeg: { target: [46, -10], tipAngle: 0 },
+    },
     keyframes: [{}, { hip: [-5, -35], spineTilts: [-116, -122, -120], neckTilt: 46, headTilt: -2 }],
     areas: ['glute'],
     arrow: { from: [126, 84], to: [126, 46] },
@@ -143,42 +150,50 @@ export const FLOOR_POSES: Record<string, Pose> = {
   'knee-to-chest': {
     ...MAT_SCENE,
     motion: HOLD,
-    camera: { center: [-9, -25], scale: 1.24 },
+    camera: { center: [-16, -26], scale: 1.34 },
+    props: [['matSide', -13]],
     figure: {
       ...SUPINE,
       shoulderShift: [0, 1],
       nearArm: { target: [8, 8], space: 'nearShin', hand: 'grip', lengthScales: [0.85, 0.85] },
-      farArm: { target: [11, 4], space: 'nearShin', hand: 'grip' },
-      farLeg: { target: [60, -8], tipAngle: 0 },
+      farArm: { target: [2, 9], space: 'nearShin', hand: 'grip', lengthScales: [0.85, 0.85] },
+      farLeg: { target: [48, -8], tipAngle: 0 },
     },
     keyframes: [
-      { nearLeg: { angles: [-104, 10], tipBend: 25 } },
-      { nearLeg: { angles: [-128, -2], tipBend: 30 } },
+      { nearLeg: { angles: [-108, -4], tipBend: 25 } },
+      { nearLeg: { angles: [-134, -18], tipBend: 30 } },
     ],
     areas: ['glute'],
-    arrow: { from: [134, 62], to: [84, 66], sweep: -45 },
+    arrow: { from: [116, 54], to: [70, 72], sweep: -45 },
   },
   'lying-figure-four': {
     ...MAT_SCENE,
     motion: HOLD,
-    camera: { center: [-19, -34], scale: 1.3 },
+    camera: { center: [-25, -31], scale: 1.42 },
+    props: [['matSide', -25]],
     figure: {
       ...SUPINE,
       shoulderShift: [0, 1],
-      nearArm: { target: [21, 3], space: 'farThigh', hand: 'grip' },
+      nearArm: {
+        target: [21, -3],
+        space: 'farThigh',
+        hand: 'grip',
+        tipAngle: -24,
+        lengthScales: [0.8, 0.8],
+      },
     },
     keyframes: [
       {
-        farLeg: { angles: [-90, 10], tipBend: 20 },
-        nearLeg: { joint: [-27, -43], target: [2, -52], tipBend: 0 },
+        farLeg: { angles: [-103, -4], lengthScales: [1.2, 0.92], tipBend: 5 },
+        nearLeg: { joint: [28, -46], target: [-21, -49], isTurnedOut: true, tipBend: -28 },
       },
       {
-        farLeg: { angles: [-104, -5], tipBend: 20 },
-        nearLeg: { joint: [-34, -38], target: [-6, -54], tipBend: 0 },
+        farLeg: { angles: [-114, -18], lengthScales: [1.2, 0.92], tipBend: 5 },
+        nearLeg: { joint: [22, -48], target: [-29, -46], isTurnedOut: true, tipBend: -28 },
       },
     ],
     areas: ['glute'],
-    arrow: { from: [126, 50], to: [78, 66], sweep: -45 },
+    arrow: { from: [108, 42], to: [62, 70], sweep: -45 },
   },
   'lying-twist': {
     view: 'front',
@@ -215,6 +230,6 @@ export const FLOOR_POSES: Record<string, Pose> = {
       ['right', 'waist'],
       ['right', 'outerHip'],
     ],
-    arrow: { from: [74, 122], to: [34, 142], sweep: -70 },
+    arrow: { from: [70, 116], to: [30, 138], sweep: -70 },
   },
 };

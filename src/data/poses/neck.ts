@@ -1,9 +1,9 @@
 import type { FrontPose, Pose, SidePose } from '../../types/pose';
-import { HOLD, SEATED_SIDE, UPPER_BODY_FRONT } from './baseFigures';
+import { HOLD, UPPER_BODY_FRONT, UPPER_BODY_SIDE } from './baseFigures';
 
 const FRONT_CROP = {
   view: 'front',
-  camera: { center: [0, -115], scale: 2.6 },
+  camera: { center: [0, -118], scale: 2.95 },
   props: [],
   figure: UPPER_BODY_FRONT,
 } satisfies Partial<FrontPose>;
@@ -12,34 +12,36 @@ const SIDE_CROP = {
   view: 'side',
   camera: { center: [3, -114], scale: 2.8 },
   props: [],
-  figure: { ...SEATED_SIDE, nearArm: { angles: [88, 80] }, farLeg: undefined },
+  figure: UPPER_BODY_SIDE,
 } satisfies Partial<SidePose>;
 
 export const NECK_POSES: Record<string, Pose> = {
   'chin-tuck': {
     ...SIDE_CROP,
     motion: { kind: 'repeat', travelMs: 1200, holdMs: 2000, restMs: 700 },
+    camera: { center: [5, -117], scale: 2.9 },
     keyframes: [
       { neckTilt: 30, headTilt: -32 },
       { neckTilt: -6, headTilt: 11 },
     ],
     areas: ['nape'],
-    arrow: { from: [208, 130], to: [164, 130] },
+    arrow: { from: [218, 132], to: [178, 132] },
   },
   'side-neck-stretch': {
     ...FRONT_CROP,
     motion: HOLD,
     hasClosedEyes: true,
+    camera: { center: [-2, -118], scale: 2.95 },
     keyframes: [{}, { neckTilt: -16, headTilt: -19 }],
     areas: [['right', 'neck']],
-    arrow: { from: [172, 62], to: [118, 28], sweep: -55 },
+    arrow: { from: [36, 84], to: [48, 152], sweep: -70 },
   },
   'neck-rotation': {
     ...FRONT_CROP,
     motion: HOLD,
     keyframes: [{}, { headTurn: -1 }],
     areas: [['right', 'neck']],
-    arrow: { from: [76, 96], to: [28, 94], sweep: 40 },
+    arrow: { from: [178, 80], to: [168, 116], sweep: 190, arcScale: 2 },
   },
   'chin-to-chest': {
     ...SIDE_CROP,
@@ -54,13 +56,14 @@ export const NECK_POSES: Record<string, Pose> = {
     ...FRONT_CROP,
     motion: { kind: 'hold', travelMs: 3000 },
     hasClosedEyes: true,
+    camera: { center: [-6, -118], scale: 2.95 },
     keyframes: [
       {},
       { headTurn: -0.8 },
       { headTurn: -0.9, headNod: 0.9, neckTilt: -22, headTilt: -12 },
     ],
     areas: [['right', 'neck']],
-    arrow: { from: [46, 108], to: [42, 158], sweep: -30 },
+    arrow: { from: [66, 140], to: [34, 172] },
   },
   'half-neck-roll': {
     ...FRONT_CROP,
@@ -79,6 +82,6 @@ export const NECK_POSES: Record<string, Pose> = {
       ['left', 'trapezius'],
       ['right', 'trapezius'],
     ],
-    arrow: { from: [82, 132], to: [32, 90], sweep: 60, isPaired: true },
+    arrow: { from: [70, 144], to: [22, 100], sweep: 55, isPaired: true },
   },
 };

@@ -69,7 +69,7 @@ export const SEATED_LEG_POSES: Record<string, Pose> = {
   'seated-leg-extension': {
     ...CHAIR_SCENE,
     motion: { kind: 'alternate', travelMs: 1400, holdMs: 1000 },
-    camera: { center: [26, -72], scale: 1.27 },
+    camera: { center: [32, -70], scale: 1.22 },
     sampleCount: 11,
     keyframes: [
       { nearLeg: { angles: [-1, 4], tipBend: 6 } },
@@ -78,16 +78,16 @@ export const SEATED_LEG_POSES: Record<string, Pose> = {
     ],
     areas: ['quadriceps'],
     secondHalf: { areas: [] },
-    arrow: { from: [184, 194], to: [208, 166], sweep: -36 },
+    arrow: { from: [200, 184], to: [222, 138], sweep: -30 },
   },
   'seated-hamstring-stretch': {
     view: 'side',
     motion: HOLD,
-    camera: { center: [26, -62], scale: 1.2 },
-    props: [['floor'], ['chairSide', -17]],
+    camera: { center: [26, -64], scale: 1.2 },
+    props: [['floor'], ['chairSide', -9]],
     figure: {
       ...SEATED_SIDE,
-      hip: [0, -53],
+      hip: [0, -52],
       nearLeg: { target: [77, -8.5], tipAngle: -66 },
       farLeg: { target: [42, -8.5], tipAngle: 0 },
       nearArm: {
@@ -99,6 +99,6 @@ export const SEATED_LEG_POSES: Record<string, Pose> = {
     },
     keyframes: [{ spineTilts: [6, 6, 6] }, { spineTilts: [28, 32, 30], neckTilt: 4 }],
     areas: ['hamstring'],
-    arrow: { from: [166, 62], to: [186, 106], sweep: 45 },
+    arrow: { from: [174, 66], to: [192, 110], sweep: 45 },
   },
 };

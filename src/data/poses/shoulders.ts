@@ -1,5 +1,11 @@
 import type { FrontFigure, Pose } from '../../types/pose';
-import { HOLD, SEATED_SIDE, STANDING_FRONT, UPPER_BODY_FRONT } from './baseFigures';
+import {
+  HOLD,
+  SEATED_SIDE,
+  STANDING_FRONT,
+  UPPER_BODY_FRONT,
+  UPPER_BODY_SIDE,
+} from './baseFigures';
 
 const TORSO_WITH_HIPS: FrontFigure = { ...UPPER_BODY_FRONT, leftLeg: { angles: [86, 90] } };
 
@@ -8,36 +14,36 @@ export const SHOULDER_POSES: Record<string, Pose> = {
     view: 'side',
     motion: { kind: 'cycle', travelMs: 3200 },
     stillProgress: 1 / 3,
-    camera: { center: [0, -93], scale: 1.85 },
-    props: [['chairSide', -2]],
-    figure: SEATED_SIDE,
+    camera: { center: [-9, -114], scale: 2.7 },
+    props: [],
+    figure: UPPER_BODY_SIDE,
     hasClosedEyes: true,
     sampleCount: 13,
     keyframes: [
       { shoulderShift: [0, 3.8], spineTilts: [0, 1, 4] },
-      { shoulderShift: [-90, 4.6] },
+      { shoulderShift: [-90, 4.2] },
       { shoulderShift: [-180, 3.4], spineTilts: [0, -1, -4] },
       { shoulderShift: [-270, 3.4] },
       { shoulderShift: [-360, 3.8], spineTilts: [0, 1, 4] },
     ],
     areas: ['shoulder'],
-    arrow: { from: [90, 90], to: [72, 109], sweep: -285 },
+    arrow: { from: [96, 146], to: [76, 175], sweep: -285 },
   },
   'shoulder-shrugs': {
     view: 'front',
     motion: { kind: 'repeat', travelMs: 900, holdMs: 3000, restMs: 1200 },
-    camera: { center: [0, -112], scale: 2.4 },
+    camera: { center: [0, -116], scale: 2.75 },
     props: [],
     figure: UPPER_BODY_FRONT,
     keyframes: [
       { shoulderOffset: [0, 0.8] },
-      { shoulderOffset: [-0.3, -6.6], leftArm: { angles: [79, 90] } },
+      { shoulderOffset: [-0.2, -7.4], leftArm: { angles: [82, 100] } },
     ],
     areas: [
       ['left', 'trapezius'],
       ['right', 'trapezius'],
     ],
-    arrow: { from: [46, 140], to: [46, 96], isPaired: true },
+    arrow: { from: [40, 152], to: [40, 106], isPaired: true },
   },
   'cross-body-arm-stretch': {
     view: 'front',
@@ -96,8 +102,8 @@ export const SHOULDER_POSES: Record<string, Pose> = {
     view: 'side',
     motion: HOLD,
     hasClosedEyes: true,
-    camera: { center: [-8, -92], scale: 1.7 },
-    props: [['chairSide', -20]],
+    camera: { center: [12, -67], scale: 1.27 },
+    props: [['floor'], ['stool', -2]],
     figure: SEATED_SIDE,
     keyframes: [
       { shoulderShift: [180, 0], nearArm: { angles: [92, 84] }, farArm: { angles: [92, 84] } },
@@ -106,12 +112,12 @@ export const SHOULDER_POSES: Record<string, Pose> = {
         neckTilt: 8,
         headTilt: -8,
         shoulderShift: [180, 2],
-        nearArm: { angles: [130, 126] },
-        farArm: { angles: [143, 140] },
+        nearArm: { angles: [128, 126] },
+        farArm: { angles: [139, 134] },
       },
     ],
     areas: ['chest'],
-    arrow: { from: [172, 124], to: [200, 86], sweep: -40 },
+    arrow: { from: [136, 100], to: [162, 64], sweep: -40 },
   },
   'wall-slides': {
     view: 'front',

@@ -26,7 +26,7 @@ export const STANDING_POSES: Record<string, Pose> = {
       { hip: [35, -95.8], nearArm: { angles: [86, 76] } },
     ],
     areas: ['quadriceps'],
-    arrow: { from: [178, 104], to: [186, 56], sweep: -30 },
+    arrow: { from: [184, 100], to: [192, 54], sweep: -30 },
   },
   'standing-side-bend': {
     view: 'front',
@@ -76,7 +76,7 @@ export const STANDING_POSES: Record<string, Pose> = {
     view: 'side',
     motion: HOLD,
     hasClosedEyes: true,
-    camera: { center: [52, -66], scale: 1.22 },
+    camera: { center: [52, -68], scale: 1.22 },
     props: [['floor'], ['desk', 96]],
     figure: {
       ...STANDING_SIDE,
@@ -95,7 +95,7 @@ export const STANDING_POSES: Record<string, Pose> = {
       },
     ],
     areas: ['spine', 'hamstring'],
-    arrow: { from: [98, 26], to: [98, 58] },
+    arrow: { from: [98, 18], to: [98, 48] },
   },
   'standing-hip-flexor-stretch': {
     view: 'side',
@@ -123,7 +123,7 @@ export const STANDING_POSES: Record<string, Pose> = {
       },
     ],
     areas: ['hipFlexor'],
-    arrow: { from: [54, 128], to: [96, 128] },
+    arrow: { from: [44, 122], to: [86, 122] },
   },
   'standing-calf-stretch': {
     view: 'side',
@@ -142,7 +142,7 @@ export const STANDING_POSES: Record<string, Pose> = {
       { hip: [18, -84.3], spineTilts: [24, 22, 18], headTilt: -18 },
     ],
     areas: ['calf'],
-    arrow: { from: [58, 100], to: [100, 100] },
+    arrow: { from: [52, 98], to: [94, 98] },
   },
   'standing-quad-stretch': {
     view: 'side',

@@ -1,55 +1,5 @@
-import type { Anchor, Point } from '../../types/art';
-
-/**
- * A point in hand space, where the wrist is the origin and the hand is 100 long. `radial` grows
- * toward the thumb, `distal` toward the fingertips and `palmar` out of the palm.
- */
-export type HandPoint = readonly [radial: number, distal: number, palmar: number];
-
-export interface HandShape {
-  /** Flexion of the four fingers at each joint, in degrees. */
-  flexion: readonly [knuckle: number, middleJoint: number, endJoint: number];
-  /** Angle between adjacent fingers, in degrees. */
-  spread: number;
-  thumb: readonly [knuckle: HandPoint, joint: HandPoint, tip: HandPoint];
-}
-
-export interface HandPose {
-  /** The character's own side. She is the user's mirror image. */
-  side: 'left' | 'right';
-  wrist: Point;
-  /** Length from the wrist to the middle fingertip, in view box units. */
-  length: number;
-  /** In hand space units. The default reaches past the edge of a close-up. */
-  forearmLength?: number;
-  /** Screen direction from the elbow to the wrist. */
-  forearmAngle: number;
-  /** Screen direction from the wrist to the knuckles. */
-  handAngle: number;
-  /**
-   * Turn about the forearm. The viewer sees the palm at 0, the little finger at 90 and the thumb
-   * at -90.
-   */
-  roll: number;
-  shape: HandShape;
-  /** Draws the thumb in shade, behind the palm. */
-  isThumbBehind?: boolean;
-}
-
-/** A hand's pose at progress 0, and the fields that differ at progress 1. */
-export interface HandMotion {
-  start: HandPose;
-  end: Partial<HandPose>;
-}
-
-/** A stretch in which one hand bends the other. */
-export interface AssistedStretch {
-  stretchedHand: HandMotion;
-  assistingHand: HandMotion;
-  /** 1 marks the underside of the stretched forearm, and -1 its top. */
-  markEdge: 1 | -1;
-  arrow: readonly [center: Point, radius: number, startAngle: number, endAngle: number];
-}
+import type { Anchor } from '../../types/art';
+import type { AssistedStretch, HandMotion, HandPose, HandShape } from '../../types/handPose';
 
 // prettier-ignore
 export const HAND_SHAPES = {
@@ -58,8 +8,9 @@ export const HAND_SHAPES = {
   relaxed: { flexion: [4, 10, 6], spread: 7, thumb: [[23, 27, 2], [35, 42, 1], [45, 51, 0]] },
   fist: { flexion: [74, 100, 92], spread: 1, thumb: [[20, 25, 10], [11, 36, 24], [-1, 39, 28]] },
   hook: { flexion: [0, 125, 55], spread: 1, thumb: [[22, 27, 5], [30, 42, 6], [36, 52, 6]] },
-  raised: { flexion: [0, 0, 0], spread: 0, thumb: [[21, 19, 7], [30, 27, 12], [38, 31, 14]] },
-  pulledBack: { flexion: [-14, -6, -4], spread: 0, thumb: [[21, 19, 7], [30, 27, 12], [38, 31, 14]] },
+  palmUp: { flexion: [0, 0, 0], spread: 1, thumb: [[21, 22, 7], [32, 33, 11], [41, 39, 12]] },
+  pulledBack: { flexion: [-14, -6, -4], spread: 1, thumb: [[21, 20, 7], [32, 29, 12], [41, 34, 14]] },
+  wrapping: { flexion: [14, 26, 10], spread: 0, thumb: [[21, 27, 2], [31, 42, 2], [38, 53, 2]] },
   hanging: { flexion: [10, 8, 4], spread: 1, thumb: [[8, 25, 18], [2, 37, 27], [-2, 46, 32]] },
   pressing: { flexion: [26, 14, 6], spread: 0, thumb: [[21, 28, 1], [30, 45, 1], [36, 57, 1]] },
   cupped: { flexion: [16, 10, 6], spread: 0, thumb: [[21, 27, 2], [30, 43, 3], [34, 56, 4]] },
@@ -69,20 +20,20 @@ export const HAND_SHAPES = {
 export const FLEXOR_STRETCH: AssistedStretch = {
   stretchedHand: {
     start: {
-      side: 'right', wrist: [106, 170], length: 128, forearmAngle: 0, handAngle: -74, roll: 52,
-      shape: HAND_SHAPES.raised,
+      side: 'left', wrist: [130, 62], length: 138, forearmAngle: 0, handAngle: 66, roll: 42,
+      shape: HAND_SHAPES.palmUp,
     },
-    end: { handAngle: -88, shape: HAND_SHAPES.pulledBack },
+    end: { handAngle: 82, shape: HAND_SHAPES.pulledBack },
   },
   assistingHand: {
     start: {
-      side: 'left', wrist: [215, 125], length: 116, forearmAngle: -82, handAngle: -141, roll: 152,
-      shape: HAND_SHAPES.pressing,
+      side: 'right', wrist: [102, 182], length: 114, forearmLength: 160, forearmAngle: -14,
+      handAngle: -26, roll: 190, shape: HAND_SHAPES.wrapping,
     },
-    end: { wrist: [191, 112], forearmAngle: -88, handAngle: -149 },
+    end: { wrist: [69, 174], forearmAngle: -26, handAngle: -12 },
   },
-  markEdge: 1,
-  arrow: [[86, 130], 62, -100, -142],
+  markEdge: -1,
+  arrow: { from: [90, 120], to: [46, 116], sweep: 24 },
 };
 
 // prettier-ignore
@@ -102,7 +53,7 @@ export const EXTENSOR_STRETCH: AssistedStretch = {
     end: { wrist: [192, 176], forearmAngle: -96, handAngle: -136 },
   },
   markEdge: -1,
-  arrow: [[94, 122], 62, 90, 134],
+  arrow: { from: [94, 184], to: [51, 167], sweep: 44 },
 };
 
 /**
@@ -128,7 +79,7 @@ export const PALMING_HAND: HandMotion = {
     side: 'right', wrist: [64, 230], length: 100, forearmAngle: -76, handAngle: -80, roll: 160,
     shape: HAND_SHAPES.cupped,
   },
-  end: { wrist: [83.5, 154], forearmAngle: -70, handAngle: -76 },
+  end: { wrist: [80.5, 154], forearmAngle: -70, handAngle: -76 },
 };
 
 // prettier-ignore

@@ -1,3 +1,4 @@
+import type { ArtDefinition } from '../../types/art';
 import {
   createPathTracks,
   getPathGeometry,
@@ -7,8 +8,6 @@ import {
 } from './paths';
 import { ART_BY_ASSET } from './registry';
 import { createTimeline, findElapsedMs, type Timeline } from './timeline';
-
-const DEFAULT_KEYFRAME_COUNT = 13;
 
 interface StillPath {
   paint: Paint;
@@ -25,11 +24,18 @@ export interface ArtAnimation {
 const stillPathCache = new Map<string, StillPath[]>();
 const animationCache = new Map<string, ArtAnimation>();
 
+function createArtTracks(art: ArtDefinition, progressSamples: readonly number[]): PathTrack[] {
+  return [
+    ...createPathTracks([art.buildBackground?.() ?? []]),
+    ...createPathTracks(progressSamples.map((progress) => art.buildFrame(progress))),
+  ];
+}
+
 /** Returns the paths of the still frame of `artAsset`, or no paths if it has no art. */
 export function getStillPaths(artAsset: string): StillPath[] {
   const art = ART_BY_ASSET[artAsset];
   if (art && !stillPathCache.has(artAsset)) {
-    const paths = createPathTracks([art.buildFrame(art.stillProgress)]).map((track) => ({
+    const paths = createArtTracks(art, [art.stillProgress]).map((track) => ({
       paint: track.paint,
       geometry: getPathGeometry(track, 0),
     }));
@@ -42,13 +48,13 @@ export function getStillPaths(artAsset: string): StillPath[] {
 export function getArtAnimation(artAsset: string): ArtAnimation | undefined {
   const art = ART_BY_ASSET[artAsset];
   if (art && !animationCache.has(artAsset)) {
-    const keyframeCount = art.keyframeCount ?? DEFAULT_KEYFRAME_COUNT;
-    const frames = Array.from({ length: keyframeCount }, (_, index) =>
-      art.buildFrame(index / (keyframeCount - 1)),
+    const progressSamples = Array.from(
+      { length: art.sampleCount },
+      (_, index) => index / (art.sampleCount - 1),
     );
     const timeline = createTimeline(art.motion);
     animationCache.set(artAsset, {
-      tracks: createPathTracks(frames),
+      tracks: createArtTracks(art, progressSamples),
       timeline,
       stillMs: findElapsedMs(timeline, art.stillProgress),
     });

@@ -91,15 +91,19 @@ function createPathTrack(shape: ArtShape, keyframes: readonly ArtShape[]): PathT
   };
 }
 
-/** Converts `frames`, which share one topology and are evenly spaced in progress, to tracks. */
+/**
+ * Converts `frames`, which share one topology and are evenly spaced in progress, to tracks. A shape
+ * that is transparent in every frame has no track.
+ */
 export function createPathTracks(frames: readonly (readonly ArtShape[])[]): PathTrack[] {
   const mergedFrames = frames.map(mergeAdjacentShapes);
-  return (mergedFrames[0] ?? []).map((shape, index) =>
+  const tracks = (mergedFrames[0] ?? []).map((shape, index) =>
     createPathTrack(
       shape,
       mergedFrames.map((frame) => frame[index] ?? shape),
     ),
   );
+  return tracks.filter((track) => track.opacities.some((opacity) => opacity > 0));
 }
 
 /** Interpolates `track` between the two keyframes on either side of `progress`. */

@@ -2,6 +2,9 @@ import type { Anchor, Point } from '../../types/art';
 
 // Angles are in degrees. 0 points along +x, and positive angles turn clockwise on the screen.
 
+/** Signs of x for the screen-left and the screen-right half of a symmetric shape. */
+export const SIDE_SIGNS = [-1, 1] as const;
+
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
@@ -30,6 +33,10 @@ export function getAngle(from: Anchor, to: Anchor): number {
 export function movePoint(origin: Anchor, angle: number, distance: number): Point {
   const radians = toRadians(angle);
   return [origin[0] + Math.cos(radians) * distance, origin[1] + Math.sin(radians) * distance];
+}
+
+export function mirrorPoint(point: Anchor): Point {
+  return [-point[0], point[1]];
 }
 
 export type Transform = (point: Anchor) => Point;

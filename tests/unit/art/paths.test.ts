@@ -36,3 +36,8 @@ test('adjacent outlined shapes stay separate paths', () => {
   const shape = createOutlinedShape([CIRCLE], 'skin');
   expect(createPathTracks([[shape, shape]])).toHaveLength(2);
 });
+
+test('a shape that is transparent in every keyframe has no path', () => {
+  const shape = { ...createFill([CIRCLE], 'skin'), opacity: 0 };
+  expect(createPathTracks([[shape], [shape]])).toEqual([]);
+});

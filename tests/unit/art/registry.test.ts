@@ -8,6 +8,7 @@ const ART_ENTRIES = Object.entries(ART_BY_ASSET);
 const PROGRESS_SAMPLES = [0, 0.13, 0.25, 0.5, 0.62, 0.75, 1];
 /** Larger coordinates overflow the 16-bit integers of a path track. */
 const MAX_COORDINATE = 1600;
+const MAX_ANIMATED_POINT_COUNT = 1100;
 
 function getTopology(shapes: ArtShape[]) {
   return shapes.map(({ contours, opacity, ...paint }) => ({
@@ -43,9 +44,18 @@ describe.each(ART_ENTRIES)('%s', (artAsset, art) => {
 
   test('has only finite coordinates that fit a path track', () => {
     const coordinates = PROGRESS_SAMPLES.flatMap((progress) => art.buildFrame(progress))
+      .concat(art.buildBackground?.() ?? [])
       .flatMap((shape) => shape.contours)
       .flatMap((contour) => contour.points.flat());
     expect(coordinates.filter((value) => !(Math.abs(value) < MAX_COORDINATE))).toEqual([]);
+  });
+
+  test(`animates at most ${MAX_ANIMATED_POINT_COUNT} points`, () => {
+    const pointCount = getArtAnimation(artAsset)
+      ?.tracks.filter((track) => track.isAnimated)
+      .flatMap((track) => track.contours)
+      .reduce((sum, contour) => sum + contour.pointCount, 0);
+    expect(pointCount).toBeLessThanOrEqual(MAX_ANIMATED_POINT_COUNT);
   });
 
   test('changes with progress', () => {

@@ -1,10 +1,10 @@
 import type { Anchor, ArtShape } from '../../../types/art';
-import type { ArmPose, HandShape } from '../../../types/pose';
+import type { ArmPose, HandGesture } from '../../../types/pose';
+import { createCorner, reverseAnchors, transformAnchors } from '../anchors';
 import { createOpenCurve } from '../contours';
+import type { MarkGeometry } from '../marks';
 import { createLines, createOutlinedShape } from '../shapes';
 import { createTransform } from '../vector';
-import { createCorner, reverseAnchors, transformAnchors } from './anchors';
-import type { MarkGeometry } from './figureStyle';
 import { type BoneProfile, traceEdge } from './limbEdges';
 import type { Limb } from './skeleton';
 
@@ -17,7 +17,7 @@ const ARM_PROFILES: readonly BoneProfile[] = [
 
 /** Outlines from the thumb side of the wrist to the other side. The fingers point along +x. */
 // prettier-ignore
-const HAND_OUTLINES: Record<HandShape, readonly Anchor[]> = {
+const HAND_OUTLINES: Record<HandGesture, readonly Anchor[]> = {
   open: [
     [4.2, -4], [7.6, -6.3], [10, -6.7], [10, -5.1], [8.2, -3.3, 0], [13, -3.1], [16.6, -1.9],
     [17, 0.4], [14.2, 2.8], [8.5, 3.7], [4.5, 3.3],
@@ -35,7 +35,7 @@ const HAND_OUTLINES: Record<HandShape, readonly Anchor[]> = {
 
 /** Lines between the fingers. */
 // prettier-ignore
-const FINGER_LINES: Record<HandShape, readonly (readonly Anchor[])[]> = {
+const FINGER_LINES: Record<HandGesture, readonly (readonly Anchor[])[]> = {
   open: [[[11.4, -1], [15.8, -0.7]], [[11, 1.2], [14.6, 1.3]]],
   flat: [],
   edgeOn: [],
@@ -78,9 +78,9 @@ export function buildForearm(arm: Limb, pose: ArmPose): ArtShape[] {
 
 /** Returns the anchors of a sleeve's cuff, from the arm's front edge to its back edge. */
 export function traceCuff({ upper }: Limb): Anchor[] {
-  return [createCorner(upper([14, -5.4])), upper([14.7, 0]), createCorner(upper([14.6, 5.4]))];
+  return [createCorner(upper([12.4, -5.2])), upper([13.8, 0]), createCorner(upper([13.8, 5]))];
 }
 
 export function getShoulderMark({ upper }: Limb): MarkGeometry {
-  return [5.6, upper([-3.8, 0]), upper([0.4, 0]), upper([5.6, 0]), upper([12, 0])];
+  return [6, upper([-3, 0]), upper([3, 0]), upper([9, 0])];
 }

@@ -6,12 +6,12 @@ import { SHOULDER_POSES } from '../../../data/poses/shoulders';
 import { STANDING_POSES } from '../../../data/poses/standing';
 import type { ArtDefinition, ArtShape } from '../../../types/art';
 import type { Pose } from '../../../types/pose';
+import { createArrow } from '../arrows';
 import { ART_SIZE, transformShapes } from '../shapes';
 import { clampNumber, type Transform } from '../vector';
 import type { FigureStyle } from './figureStyle';
 import { buildFrontFigure } from './frontFigure';
 import { interpolateFigure } from './keyframes';
-import { buildPoseArrow } from './poseArrow';
 import { buildProp } from './props';
 import { buildSideFigure } from './sideFigure';
 
@@ -26,11 +26,10 @@ function getFirstHalfOpacity(progress: number): number {
   return clampNumber((0.5 - progress) * 4, 0, 1);
 }
 
-/** A mark is opaque in the still frame and fades as the figure leaves it. */
+/** A mark fades in as the figure reaches a still frame at progress 1. Otherwise it is constant. */
 function getMarkOpacity(pose: Pose, progress: number): number {
   if (pose.secondHalf) return getFirstHalfOpacity(progress);
-  if (pose.motion.kind === 'cycle') return 1;
-  return 1 - (progress - getStillProgress(pose)) ** 2;
+  return getStillProgress(pose) === 1 ? 1 - (1 - progress) ** 2 : 1;
 }
 
 function buildFigure(pose: Pose, progress: number): ArtShape[] {
@@ -55,10 +54,10 @@ function buildFigure(pose: Pose, progress: number): ArtShape[] {
 }
 
 function buildArrows({ arrow, secondHalf }: Pose, progress: number): ArtShape[] {
-  if (!secondHalf?.arrow) return [buildPoseArrow(arrow, 1)];
+  if (!secondHalf?.arrow) return [createArrow(arrow)];
   return [
-    buildPoseArrow(arrow, getFirstHalfOpacity(progress)),
-    buildPoseArrow(secondHalf.arrow, getFirstHalfOpacity(1 - progress)),
+    { ...createArrow(arrow), opacity: getFirstHalfOpacity(progress) },
+    { ...createArrow(secondHalf.arrow), opacity: getFirstHalfOpacity(1 - progress) },
   ];
 }
 
@@ -68,19 +67,16 @@ function createPoseArt(pose: Pose): ArtDefinition {
     ART_SIZE / 2 + (point[0] - center[0]) * scale,
     ART_SIZE / 2 + (point[1] - center[1]) * scale,
   ];
-  let props: ArtShape[] | undefined;
   return {
     motion: pose.motion,
     stillProgress: getStillProgress(pose),
-    keyframeCount: pose.sampleCount ?? DEFAULT_SAMPLE_COUNT,
-    buildFrame: (progress) => {
-      props ??= transformShapes(
-        pose.props.flatMap(([kind, x]) => buildProp(kind, x)),
-        camera,
-      );
-      const figure = transformShapes(buildFigure(pose, progress), camera);
-      return [...props, ...buildArrows(pose, progress), ...figure];
-    },
+    sampleCount: pose.sampleCount ?? DEFAULT_SAMPLE_COUNT,
+    buildBackground: () =>
+      pose.props.flatMap(([kind, x]) => transformShapes(buildProp(kind, x), camera)),
+    buildFrame: (progress) => [
+      ...transformShapes(buildFigure(pose, progress), camera),
+      ...buildArrows(pose, progress),
+    ],
   };
 }
 

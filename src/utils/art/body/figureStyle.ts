@@ -1,13 +1,11 @@
-import type { ArtShape, Point } from '../../../types/art';
-import { createStretchBand } from '../shapes';
+import type { ArtShape } from '../../../types/art';
+import { createBandMark, type MarkGeometry } from '../marks';
 
 export interface FigureStyle<Area> {
   isBarefoot: boolean;
   hasClosedEyes: boolean;
   marks: readonly { area: Area; opacity: number }[];
 }
-
-export type MarkGeometry = readonly [width: number, ...centerLine: Point[]];
 
 /** Returns those of `style.marks` that belong to one layer, whose areas `geometryByArea` lists. */
 export function buildMarks<Area extends string>(
@@ -16,8 +14,6 @@ export function buildMarks<Area extends string>(
 ): ArtShape[] {
   return style.marks.flatMap(({ area, opacity }) => {
     const geometry: MarkGeometry | undefined = geometryByArea[area];
-    if (!geometry) return [];
-    const [width, ...centerLine] = geometry;
-    return [createStretchBand(centerLine, width, opacity)];
+    return geometry ? [createBandMark(geometry, opacity)] : [];
   });
 }

@@ -1,5 +1,6 @@
 import type { Anchor, ArtShape } from '../../../types/art';
 import type { FrontArea, FrontFigure, HalfArea } from '../../../types/pose';
+import { reverseAnchors, transformAnchors } from '../anchors';
 import {
   createClosedCurve,
   createEllipse,
@@ -14,8 +15,7 @@ import {
   STROKE_WIDTH,
   transformShapes,
 } from '../shapes';
-import { toRadians, type Transform } from '../vector';
-import { reverseAnchors, transformAnchors } from './anchors';
+import { mirrorPoint, toRadians } from '../vector';
 import type { FigureStyle } from './figureStyle';
 import { buildFigureHalf, type FigureHalf } from './frontHalf';
 import { buildBackHead, buildFrontHead } from './frontHead';
@@ -23,8 +23,6 @@ import { solveSpine } from './skeleton';
 
 /** Above 1, so that the neckline is a round scoop and not a V. */
 const NECKLINE_SMOOTHNESS = 1.7;
-
-const mirrorPoint: Transform = (point) => [-point[0], point[1]];
 
 function mirrorTorso(figure: FrontFigure): FrontFigure {
   const [pelvisTilt, waistTilt, chestTilt] = figure.spineTilts;

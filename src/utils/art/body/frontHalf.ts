@@ -1,9 +1,9 @@
 import type { Anchor, ArtShape, Point } from '../../../types/art';
 import type { ArmPose, FrontFigure, HalfArea, LegPose } from '../../../types/pose';
+import { createCorner } from '../anchors';
 import { createOpenCurve, createParabola } from '../contours';
 import { createLines, createOutlinedShape } from '../shapes';
 import { clampNumber, interpolatePoint, movePoint, normalizeAngle, toRadians } from '../vector';
-import { createCorner } from './anchors';
 import { buildArm, buildForearm, getShoulderMark, traceCuff } from './arms';
 import { buildMarks, type FigureStyle } from './figureStyle';
 import { buildFoot, traceTrouserLeg } from './legs';
@@ -19,7 +19,7 @@ const LEG_PROFILES: readonly BoneProfile[] = [
 ];
 /** Anchors of a leg's inner edge that lie inside the pelvis: one at the waist and three at the hip. */
 const HIDDEN_ANCHOR_COUNT = 4;
-const SHOULDER_RADIUS = 5.5;
+const SHOULDER_RADIUS = 5.4;
 /** Direction from the shoulder joint to where the slope of the shoulder meets its round cap. */
 const SHOULDER_CAP_ANGLE = -72;
 const TOE_FACINGS = { outward: 1, inward: -1 } as const;
@@ -70,15 +70,15 @@ function buildSleeve(arm: Limb, slope: Point, armpit: Point, chestTilt: number):
     slope,
     ...cap,
     ...traceCuff(arm),
-    arm.upper([10, 5.4]),
-    interpolatePoint(armpit, arm.upper([6, 5.1]), overlapRatio),
+    arm.upper([10, 4.9]),
+    interpolatePoint(armpit, arm.upper([6.5, 4.4]), overlapRatio),
   ]);
   return createOutlinedShape([contour], 'shirt');
 }
 
 function buildLeg(spine: Spine, pose: LegPose, style: FigureStyle<HalfArea>): ArtShape[] {
   const leg = solveLimb(spine.pelvis([8.2, 0]), pose, LEG_LENGTHS, 1);
-  const outline = traceTrouserLeg(spine.waist([7, 0]), leg, LEG_PROFILES);
+  const outline = traceTrouserLeg(spine.waist([5.4, 0]), leg, LEG_PROFILES);
   const facing = pose.toeDirection ? TOE_FACINGS[pose.toeDirection] : 0;
   const { isFar = false } = pose;
   const { upper } = leg;
@@ -101,15 +101,15 @@ export function buildFigureHalf(pose: HalfPose, style: FigureStyle<HalfArea>): F
   const { pelvis, hem, waist, ribs, bust, chest, collar, neck, head } = spine;
   const widthScale = Math.cos(toRadians(figure.chestTurn));
   const [offsetX, offsetY] = figure.shoulderOffset;
-  const shoulderX = 15.4 * widthScale + offsetX;
-  const shoulder = chest([shoulderX, offsetY + 0.6]);
+  const shoulderX = 14.4 * widthScale + offsetX;
+  const shoulder = chest([shoulderX, offsetY + 1.2]);
   const arm = solveLimb(shoulder, pose.arm, ARM_LENGTHS, 1);
 
   const neckline = collar([7, -0.4 + offsetY * 0.25]);
-  const slope = interpolatePoint(neckline, chest([shoulderX, offsetY - 5]), 0.3);
+  const slope = interpolatePoint(neckline, chest([shoulderX, offsetY - 3.2]), 0.35);
   // An arm across the chest uncovers the side of the torso up to the shoulder.
   const armpitLift = clampNumber((getArmAngle(arm, figure.spineTilts[2]) - 100) / 8, 0, 5);
-  const armpit = bust([7.6 + 6 * widthScale + offsetX / 2, offsetY / 2 - armpitLift]);
+  const armpit = bust([7.6 + 5 * widthScale + offsetX / 2, offsetY / 2 - armpitLift]);
   const bladeX = 7.5 + offsetX * 1.3;
   const blade = createParabola([
     chest([bladeX + 1, -1]),
@@ -123,17 +123,17 @@ export function buildFigureHalf(pose: HalfPose, style: FigureStyle<HalfArea>): F
     shoulder: createCorner(chest([shoulderX + 1, offsetY - 2])),
     sideEdge: [
       createCorner(armpit),
-      ribs([7.6 + 5.2 * widthScale, 0]),
-      waist([12.8, -1]),
-      createCorner(hem([16.4, 1])),
+      bust([8 + 5 * widthScale, 4.5]),
+      waist([12, -2]),
+      createCorner(hem([16, 1])),
     ],
     pelvisEdge: [hem([14, -1]), pelvis([14, 4]), pelvis([6, 9.4])],
     leg: pose.leg ? buildLeg(spine, pose.leg, style) : [],
     torsoDetails: [
       ...(pose.isBackView ? [createLines([blade], 'shirtShade')] : []),
       ...buildMarks(style, {
-        shoulderBlade: [2.4, chest([3.6, -4]), chest([2.5, 2]), bust([2.5, 0]), bust([4.4, 7])],
-        flank: [4.6, bust([10.6, -6]), bust([9, 4]), ribs([8.6, 6]), hem([11.6, -1])],
+        shoulderBlade: [3.4, chest([4.4, -2]), chest([3.4, 3]), bust([3.4, 0]), bust([4.8, 5])],
+        flank: [4.6, bust([9, -4]), bust([8.2, 4]), ribs([7, 6]), hem([9.4, -3])],
         waist: [5, bust([8, 3]), ribs([4.4, 3]), waist([-2, 1]), hem([-10, -2])],
       }),
     ],
@@ -141,12 +141,12 @@ export function buildFigureHalf(pose: HalfPose, style: FigureStyle<HalfArea>): F
       ...buildArm(arm, pose.arm),
       buildSleeve(arm, slope, armpit, figure.spineTilts[2]),
       ...buildMarks(style, {
-        neck: [2.8, head([3.2, 9]), neck([2.6, 2.4]), collar([7.4, 3]), chest([17, offsetY - 2])],
+        neck: [3.8, neck([1, 1.4]), collar([6.4, 3]), chest([15, offsetY - 0.6])],
         trapezius: [
           3.8,
-          collar([7.6, 2.4 + offsetY / 4]),
-          chest([13.4, offsetY * 0.7 - 2.8]),
-          chest([19, offsetY]),
+          collar([7.4, 3.4 + offsetY / 4]),
+          chest([12.6, offsetY * 0.7 - 1.8]),
+          chest([17.6, offsetY + 1.4]),
         ],
         shoulder: getShoulderMark(arm),
       }),

@@ -1,8 +1,8 @@
 import type { Anchor, ArtShape, Contour, Point } from '../../../types/art';
+import { createCorner } from '../anchors';
 import { createClosedCurve, createEllipse, createParabola } from '../contours';
 import { createFill, createLines, createOutlinedShape } from '../shapes';
-import { createTransform, interpolateNumber } from '../vector';
-import { createCorner } from './anchors';
+import { createTransform, interpolateNumber, SIDE_SIGNS } from '../vector';
 
 /**
  * A point on the screen-right half of the face. `leadingX` is its x when the head turns toward
@@ -39,7 +39,6 @@ const CURVES = {
 
 // prettier-ignore
 const BUN_STRAND: readonly Point[] = [[-4, -0.4], [-2.4, -3], [0.8, -3.8]];
-const SIDES = [-1, 1];
 
 /** Returns the head seen from the front, centered on the origin. See FrontFigure for the ranges. */
 export function buildFrontHead(turn: number, nod: number, hasClosedEyes: boolean): ArtShape[] {
@@ -50,9 +49,9 @@ export function buildFrontHead(turn: number, nod: number, hasClosedEyes: boolean
   const traceCurve = (curve: Landmark[], side: number): Anchor[] =>
     curve.map((landmark) => getPoint(landmark, side));
   const createCurvePair = (curve: Landmark[]): Contour[] =>
-    SIDES.map((side) => createParabola(traceCurve(curve, side)));
+    SIDE_SIGNS.map((side) => createParabola(traceCurve(curve, side)));
   const createEllipsePair = (center: Landmark, radiusX: number, radiusY: number): Contour[] =>
-    SIDES.map((side) => {
+    SIDE_SIGNS.map((side) => {
       const foreshortening = 1 - 0.25 * Math.max(0, side * turn);
       return createEllipse(getPoint(center, side), radiusX * foreshortening, radiusY);
     });
@@ -110,7 +109,7 @@ export function buildBackHead(): ArtShape[] {
   );
   return [
     createOutlinedShape(
-      SIDES.map((side) => createEllipse([side * 11.4, 3.4], 2.1, 3)),
+      SIDE_SIGNS.map((side) => createEllipse([side * 11.4, 3.4], 2.1, 3)),
       'skin',
     ),
     createOutlinedShape([createClosedCurve(BACK_HAIR)], 'hair'),

@@ -1,9 +1,9 @@
 import type { Anchor, ArtShape, Point } from '../../../types/art';
 import type { LegPose } from '../../../types/pose';
+import { endWithCorner, reverseAnchors, transformAnchors } from '../anchors';
 import { createClosedCurve, createOpenCurve } from '../contours';
 import { createLines, createOutlinedShape } from '../shapes';
 import { createTransform, type Transform } from '../vector';
-import { createCorner, reverseAnchors, transformAnchors } from './anchors';
 import { type BoneProfile, type Edge, traceEdge } from './limbEdges';
 import type { Limb } from './skeleton';
 
@@ -86,8 +86,6 @@ export function traceTrouserLeg(
   profiles: readonly BoneProfile[],
 ): Anchor[] {
   const traceToCuff = (edge: Edge): Anchor[] =>
-    traceEdge([waist, leg.root, leg.joint, leg.end], profiles, edge).map(
-      (anchor, index, anchors) => (index === anchors.length - 1 ? createCorner(anchor) : anchor),
-    );
+    endWithCorner(traceEdge([waist, leg.root, leg.joint, leg.end], profiles, edge));
   return [...traceToCuff('front'), ...reverseAnchors(traceToCuff('back'))];
 }

@@ -1,8 +1,8 @@
 import type { ArtShape, Contour, Point } from '../../../types/art';
 import type { PropKind } from '../../../types/pose';
-import { createCapsule } from '../contours';
+import { createCapsule, transformContour } from '../contours';
 import { createFill, transformShapes } from '../shapes';
-import { createTransform } from '../vector';
+import { createTransform, SIDE_SIGNS } from '../vector';
 
 /** A distance that lies outside the view box of every camera. */
 const BLEED = 260;
@@ -30,22 +30,26 @@ function createRectangle(
   return { points, isClosed: true };
 }
 
-function buildChairSide(): ArtShape[] {
+function buildStool(): ArtShape[] {
   const frame = [
     createCapsule([-14, -38], [-20, -1.4], 2.3, 1.5),
     createCapsule([21, -38], [25, -1.4], 2.3, 1.5),
     createCapsule([-17, -19], [23, -19], 1.1),
-    createCapsule([-15, -38], [-19, -80], 2.2, 1.6),
   ];
-  const panels = [
-    createCapsule([-16, -38.6], [25, -40], 3.4),
-    createCapsule([-17.4, -67], [-20, -87], 3),
+  const seat = createCapsule([-16, -38.6], [25, -40], 3.4);
+  return [createFill(frame, 'propShade'), createFill([seat], 'prop')];
+}
+
+function buildChairSide(): ArtShape[] {
+  return [
+    createFill([createCapsule([-15, -38], [-19, -80], 2.2, 1.6)], 'propShade'),
+    ...buildStool(),
+    createFill([createCapsule([-17.4, -67], [-20, -87], 3)], 'prop'),
   ];
-  return [createFill(frame, 'propShade'), createFill(panels, 'prop')];
 }
 
 function buildChairFront(): ArtShape[] {
-  const frame = [-1, 1].flatMap((side) => [
+  const frame = SIDE_SIGNS.flatMap((side) => [
     createCapsule([side * 22, -42], [side * 26, 2], 2.3, 1.5),
     createCapsule([side * 20, -50], [side * 20, -84], 1.8),
   ]);
@@ -87,15 +91,26 @@ function buildWallSide(): ArtShape[] {
   ];
 }
 
+/** Returns a mat seen from slightly above: its far edge is shorter, and its near edge has depth. */
+function buildMat(halfWidth: number): ArtShape[] {
+  const createLayer = (bottom: number): Contour =>
+    transformContour(createRectangle(-halfWidth, -19, halfWidth, bottom, 7), ([x, y]) => [
+      x * (1 + y / 260),
+      y,
+    ]);
+  return [createFill([createLayer(19)], 'matShade'), createFill([createLayer(16)], 'mat')];
+}
+
 const PROP_BUILDERS: Record<PropKind, () => ArtShape[]> = {
   floor: () => [createFill([createRectangle(-BLEED, HORIZON_Y, BLEED, BLEED)], 'ground')],
   chairSide: buildChairSide,
   chairFront: buildChairFront,
+  stool: buildStool,
   desk: buildDesk,
   wallSide: buildWallSide,
   wallBehind: buildBrickWall,
-  matSide: () => [createFill([createRectangle(-BLEED, -10, BLEED, 15)], 'mat')],
-  matFront: () => [createFill([createRectangle(-BLEED, -16, BLEED, BLEED)], 'mat')],
+  matSide: () => buildMat(76),
+  matFront: () => buildMat(63),
   matAbove: () => [createFill([createRectangle(-56, -BLEED, 56, BLEED)], 'mat')],
 };
 

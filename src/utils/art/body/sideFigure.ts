@@ -1,9 +1,9 @@
 import type { ArtShape, Point } from '../../../types/art';
 import type { ArmPose, LegPose, SideArea, SideFigure, TargetSpace } from '../../../types/pose';
+import { createCorner } from '../anchors';
 import { createClosedCurve, createOpenCurve, createParabola } from '../contours';
 import { createFill, createLines, createOutlinedShape, transformShapes } from '../shapes';
 import { movePoint, type Transform } from '../vector';
-import { createCorner } from './anchors';
 import { buildArm, getShoulderMark, traceCuff } from './arms';
 import { buildMarks, type FigureStyle } from './figureStyle';
 import { buildFoot, traceTrouserLeg } from './legs';
@@ -96,7 +96,11 @@ export function buildSideFigure(figure: SideFigure, style: FigureStyle<SideArea>
     return solveLimb(shoulder, scenePose, ARM_LENGTHS, -1);
   };
   const buildLeg = (leg: Limb, pose: LegPose, isFar: boolean): ArtShape[] => [
-    ...buildFoot(leg, pose, { facing: 1, isBarefoot: style.isBarefoot, isFar }),
+    ...buildFoot(leg, pose, {
+      facing: pose.isTurnedOut ? -1 : 1,
+      isBarefoot: style.isBarefoot,
+      isFar,
+    }),
     createOutlinedShape(
       [createOpenCurve(traceTrouserLeg(spine.waist([0, 0]), leg, LEG_PROFILES))],
       isFar ? 'trousersShade' : 'trousers',

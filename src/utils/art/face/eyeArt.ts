@@ -1,153 +1,174 @@
-import { RESTING_PROPS } from '../../../data/poses/eyes';
+import { EYE_INSET, RESTING_PROPS } from '../../../data/poses/eyes';
 import { PALMING_HAND } from '../../../data/poses/wrists';
 import type { ArtDefinition, ArtShape, Point } from '../../../types/art';
-import { createArc, createEllipse, createOpenCurve } from '../contours';
+import { createArrow, createOutlinedArrow } from '../arrows';
+import { createEllipse, createOpenCurve, createParabola } from '../contours';
 import { createHand } from '../hands/hand';
 import { getHandPose } from '../hands/handSpace';
-import { createOutlinedArrow } from '../hands/marks';
-import { createArrow, createFill, createLines, transformShapes } from '../shapes';
-import { clampNumber, createTransform, interpolateNumber, interpolatePoint } from '../vector';
-import { createFrontEyelidMark, createFrontEyes, type EyePose } from './frontEyes';
+import { createInset } from '../insets';
+import { addReflection, createFill, createLines, STROKE_WIDTH, transformShapes } from '../shapes';
+import { createTransform, interpolateNumber, interpolatePoint } from '../vector';
+import {
+  CLOSED_EYES,
+  createFrontEyelidMark,
+  createFrontEyes,
+  type EyePose,
+  OPEN_EYES,
+} from './frontEyes';
 import { createDistantTree, createRaisedThumb, createWindow } from './gazeTargets';
 import {
-  createFrontHead,
-  createFrontTorso,
-  createProfileHead,
-  createProfileSleeve,
-  createProfileTorso,
+  createFrontPortraitHead,
+  createFrontPortraitTorso,
+  createProfilePortraitHead,
+  createProfilePortraitSleeve,
+  createProfilePortraitTorso,
 } from './portraits';
-import { appendReflection, createSymmetricCurve } from './symmetry';
+import { createSymmetricCurve } from './symmetry';
 
 const FOCUS_RING_WIDTH = 2.6;
+const EYE_INSET_RADIUS = 27;
+const THUMB_CENTER: Point = [151, 119];
+const TREE_CENTER: Point = [204, 108];
+const BLINK_CAMERA = createTransform([90, 122], 0, 4);
+const REST_CAMERA = createTransform([120, 108], 0, 3.7);
+const EYE_MOVEMENT_CAMERA = createTransform([120, 132], 0, 5);
 
-function createFrontFace(eyes: EyePose): ArtShape[] {
-  return [...createFrontHead(), createFrontEyelidMark(eyes), ...createFrontEyes(eyes)];
+/** Returns the torso and the head without its eyes, in head space. */
+function createFrontPortrait(): ArtShape[] {
+  return [...createFrontPortraitTorso(), ...createFrontPortraitHead()];
 }
 
-function createFrontPortrait(center: Point, scale: number, eyes: EyePose): ArtShape[] {
-  return transformShapes(
-    [...createFrontTorso(), ...createFrontFace(eyes)],
-    createTransform(center, 0, scale),
-  );
+function createMarkedEyes(eyes: EyePose): ArtShape[] {
+  return [createFrontEyelidMark(eyes), ...createFrontEyes(eyes)];
 }
 
 function createProfilePortrait(center: Point, scale: number): ArtShape[] {
   return transformShapes(
-    [...createProfileHead(), ...createProfileTorso(), createProfileSleeve()],
+    [
+      ...createProfilePortraitHead(),
+      ...createProfilePortraitTorso(),
+      createProfilePortraitSleeve(),
+    ],
     createTransform(center, 0, scale),
   );
 }
 
-function buildDistanceGazeFrame(progress: number): ArtShape[] {
-  const sightLine = createOpenCurve([
-    [122, 119],
-    interpolatePoint([146, 116], [194, 110], progress),
-  ]);
-  return [
-    ...createWindow([134, 58]),
-    ...createProfilePortrait([76, 118], 3),
-    ...createOutlinedArrow(sightLine),
-  ];
+function createEyeInset(center: Point, eye: ArtShape[]): ArtShape[] {
+  const crease = createLines([createParabola(EYE_INSET.crease)], 'skinShade', STROKE_WIDTH.outline);
+  const camera = createTransform([center[0], center[1] - 13], 0, 7);
+  return createInset(center, EYE_INSET_RADIUS, 'skin', transformShapes([crease, ...eye], camera));
 }
 
-function buildNearFarFocusFrame(progress: number): ArtShape[] {
-  const thumb: Point = [151, 119];
-  const tree: Point = [204, 108];
-  const focusRing = createEllipse(
-    interpolatePoint(thumb, tree, progress),
-    interpolateNumber(15, 19, progress),
-  );
-  return [
-    ...createDistantTree(tree),
-    ...createRaisedThumb(thumb),
+const DISTANCE_GAZE: ArtDefinition = {
+  motion: { kind: 'hold', travelMs: 2000 },
+  stillProgress: 1,
+  sampleCount: 2,
+  buildBackground: () => [...createWindow([134, 58]), ...createProfilePortrait([76, 118], 3)],
+  buildFrame: (progress) =>
+    createOutlinedArrow({
+      from: [122, 119],
+      to: interpolatePoint([146, 116], [194, 110], progress),
+    }),
+};
+
+const SLOW_BLINKS: ArtDefinition = {
+  motion: { kind: 'repeat', travelMs: 900, holdMs: 1200, restMs: 1000 },
+  stillProgress: 1,
+  sampleCount: 9,
+  buildBackground: () => {
+    const lashes = createLines(
+      EYE_INSET.lashes.map(createOpenCurve),
+      'outline',
+      STROKE_WIDTH.outline,
+    );
+    return [
+      ...transformShapes(createFrontPortrait(), BLINK_CAMERA),
+      ...createEyeInset([184, 70], createFrontEyes(OPEN_EYES, [0])),
+      ...createEyeInset([184, 170], [...createFrontEyes(CLOSED_EYES, [0]), lashes]),
+      createArrow({ from: [184, 106], to: [184, 134], isDoubleHeaded: true }),
+    ];
+  },
+  buildFrame: (progress) =>
+    transformShapes(createMarkedEyes({ closure: progress, gaze: 0 }), BLINK_CAMERA),
+};
+
+const CLOSED_EYE_REST: ArtDefinition = {
+  motion: { kind: 'hold', travelMs: 2400 },
+  stillProgress: 1,
+  sampleCount: 9,
+  buildBackground: () => {
+    const chairBack = createFill([createSymmetricCurve(RESTING_PROPS.chairBack)], 'prop');
+    const cushion = createFill([createSymmetricCurve(RESTING_PROPS.cushion)], 'mat');
+    return transformShapes([chairBack, cushion, ...createFrontPortraitTorso()], REST_CAMERA);
+  },
+  buildFrame: (progress) => {
+    const head = [
+      ...createFrontPortraitHead(),
+      ...createMarkedEyes({ closure: progress, gaze: 0 }),
+    ];
+    const tilt = createTransform([progress * 1.6, progress * 0.6], progress * 9);
+    return transformShapes(head, (point) => REST_CAMERA(tilt(point)));
+  },
+};
+
+const PALMING: ArtDefinition = {
+  motion: { kind: 'hold', travelMs: 2400 },
+  stillProgress: 1,
+  sampleCount: 2,
+  buildBackground: () => {
+    const glow = [84, 70].map((radius) => ({
+      ...createFill([createEllipse([120, 118], radius)], 'stretchHalo'),
+      opacity: 0.8,
+    }));
+    const portrait = [...createFrontPortrait(), ...createMarkedEyes(CLOSED_EYES)];
+    return [...glow, ...transformShapes(portrait, createTransform([120, 116], 0, 4.1))];
+  },
+  buildFrame: (progress) => createHand(getHandPose(PALMING_HAND, progress)).map(addReflection),
+};
+
+const NEAR_FAR_FOCUS: ArtDefinition = {
+  motion: { kind: 'repeat', travelMs: 800, holdMs: 3000, restMs: 3000 },
+  stillProgress: 0,
+  sampleCount: 2,
+  buildBackground: () => [
+    ...createDistantTree(TREE_CENTER),
+    ...createRaisedThumb(THUMB_CENTER),
     ...createProfilePortrait([72, 118], 2.85),
-    createLines([focusRing], 'stretch', FOCUS_RING_WIDTH),
-    createArrow(createArc([184, 114], 42, -144, -64), true),
-  ];
-}
+    createArrow({ from: [150, 89], to: [202, 76], sweep: 80, isDoubleHeaded: true }),
+  ],
+  buildFrame: (progress) => {
+    const center = interpolatePoint(THUMB_CENTER, TREE_CENTER, progress);
+    const focusRing = createEllipse(center, interpolateNumber(15, 19, progress));
+    return [createLines([focusRing], 'stretch', FOCUS_RING_WIDTH)];
+  },
+};
 
-function buildSlowBlinksFrame(progress: number): ArtShape[] {
-  return [
-    ...createFrontPortrait([114, 124], 4.5, { closure: progress, gaze: 0 }),
-    createArrow(
-      createOpenCurve([
-        [198, 106],
-        [198, 158],
-      ]),
-      true,
+const SLOW_EYE_MOVEMENTS: ArtDefinition = {
+  motion: { kind: 'repeat', travelMs: 2000, holdMs: 700, restMs: 700 },
+  stillProgress: 0,
+  sampleCount: 9,
+  buildBackground: () => transformShapes(createFrontPortrait(), EYE_MOVEMENT_CAMERA),
+  buildFrame: (progress) => [
+    ...transformShapes(
+      createMarkedEyes({ closure: 0, gaze: progress * 2 - 1 }),
+      EYE_MOVEMENT_CAMERA,
     ),
-  ];
-}
-
-function buildEyeMovementsFrame(progress: number): ArtShape[] {
-  return [
-    ...createFrontPortrait([120, 122], 6.4, { closure: 0, gaze: progress * 2 - 1 }),
-    ...createOutlinedArrow(
-      createOpenCurve([
-        [97, 91],
-        [143, 91],
-      ]),
-      true,
-    ),
-  ];
-}
-
-function buildClosedEyeRestFrame(progress: number): ArtShape[] {
-  const tilt = createTransform([progress * 1.6, progress * 0.6], progress * 9);
-  const shapes = [
-    createFill([createSymmetricCurve(RESTING_PROPS.chairBack)], 'prop'),
-    createFill([createSymmetricCurve(RESTING_PROPS.cushion)], 'mat'),
-    ...createFrontTorso(),
-    ...transformShapes(createFrontFace({ closure: progress, gaze: 0 }), tilt),
-  ];
-  return transformShapes(shapes, createTransform([120, 108], 0, 3.7));
-}
-
-function buildPalmingFrame(progress: number): ArtShape[] {
-  const eyes = { closure: clampNumber(progress * 6, 0, 1), gaze: 0 };
-  const glow = [84, 70].map((radius) => ({
-    ...createFill([createEllipse([120, 118], radius)], 'stretchHalo'),
-    opacity: progress * 0.8,
-  }));
-  return [
-    ...glow,
-    ...createFrontPortrait([120, 116], 4.1, eyes),
-    ...appendReflection(createHand(getHandPose(PALMING_HAND, progress))),
-  ];
-}
+    {
+      ...createArrow({ from: [44, 141], to: [14, 141] }),
+      opacity: interpolateNumber(1, 0.3, progress),
+    },
+    {
+      ...createArrow({ from: [196, 141], to: [226, 141] }),
+      opacity: interpolateNumber(0.3, 1, progress),
+    },
+  ],
+};
 
 export const EYE_ART: Record<string, ArtDefinition> = {
-  'distance-gaze': {
-    motion: { kind: 'hold', travelMs: 2000 },
-    stillProgress: 1,
-    keyframeCount: 2,
-    buildFrame: buildDistanceGazeFrame,
-  },
-  'slow-blinks': {
-    motion: { kind: 'repeat', travelMs: 900, holdMs: 1200, restMs: 1000 },
-    stillProgress: 1,
-    buildFrame: buildSlowBlinksFrame,
-  },
-  'closed-eye-rest': {
-    motion: { kind: 'hold', travelMs: 2400 },
-    stillProgress: 1,
-    buildFrame: buildClosedEyeRestFrame,
-  },
-  palming: {
-    motion: { kind: 'hold', travelMs: 2400 },
-    stillProgress: 1,
-    keyframeCount: 7,
-    buildFrame: buildPalmingFrame,
-  },
-  'near-far-focus': {
-    motion: { kind: 'repeat', travelMs: 800, holdMs: 3000, restMs: 3000 },
-    stillProgress: 0,
-    keyframeCount: 2,
-    buildFrame: buildNearFarFocusFrame,
-  },
-  'slow-eye-movements': {
-    motion: { kind: 'repeat', travelMs: 2000, holdMs: 700, restMs: 700 },
-    stillProgress: 0,
-    buildFrame: buildEyeMovementsFrame,
-  },
+  'distance-gaze': DISTANCE_GAZE,
+  'slow-blinks': SLOW_BLINKS,
+  'closed-eye-rest': CLOSED_EYE_REST,
+  palming: PALMING,
+  'near-far-focus': NEAR_FAR_FOCUS,
+  'slow-eye-movements': SLOW_EYE_MOVEMENTS,
 };

@@ -2,15 +2,16 @@ import { FRONT_PORTRAIT, PROFILE_PORTRAIT } from '../../../data/poses/eyes';
 import type { Anchor, ArtShape } from '../../../types/art';
 import { createClosedCurve, createEllipse, createOpenCurve, createParabola } from '../contours';
 import { createFill, createLines, createOutlinedShape, STROKE_WIDTH } from '../shapes';
+import { SIDE_SIGNS } from '../vector';
 import { createEyelidMark } from './frontEyes';
 import { createCurvePair, createSymmetricCurve } from './symmetry';
 
 // Every function returns shapes in head space.
 
-const SIDES = [-1, 1];
-
 /** Returns the neck and the shirt whose screen-right half is `shirtHalf`. */
-export function createFrontTorso(shirtHalf: readonly Anchor[] = FRONT_PORTRAIT.shirt): ArtShape[] {
+export function createFrontPortraitTorso(
+  shirtHalf: readonly Anchor[] = FRONT_PORTRAIT.shirt,
+): ArtShape[] {
   const { neck, neckShade, collar } = FRONT_PORTRAIT;
   const shirt = createSymmetricCurve(shirtHalf);
   return [
@@ -23,7 +24,7 @@ export function createFrontTorso(shirtHalf: readonly Anchor[] = FRONT_PORTRAIT.s
 }
 
 /** Returns the head without its eyes. */
-export function createFrontHead(): ArtShape[] {
+export function createFrontPortraitHead(): ArtShape[] {
   const { face, ear, earFold, upperStrand, lowerStrand, bunStrand, brow, nose, mouth } =
     FRONT_PORTRAIT;
   return [
@@ -39,7 +40,7 @@ export function createFrontHead(): ArtShape[] {
     createOutlinedShape([createSymmetricCurve(face)], 'skin'),
     createLines(createCurvePair(earFold, createParabola), 'skinShade', STROKE_WIDTH.outline),
     createFill(
-      SIDES.map((side) => createEllipse([side * 6.4, 7], 2.1, 1.4)),
+      SIDE_SIGNS.map((side) => createEllipse([side * 6.4, 7], 2.1, 1.4)),
       'blush',
     ),
     createFill(createCurvePair(brow, createClosedCurve), 'hair'),
@@ -49,7 +50,7 @@ export function createFrontHead(): ArtShape[] {
 }
 
 /** Returns the head and neck, facing screen-right. */
-export function createProfileHead(): ArtShape[] {
+export function createProfilePortraitHead(): ArtShape[] {
   const { skin, jawShade, hair, ear, earFold, brow, eyelid, eye, lashes, mouth } = PROFILE_PORTRAIT;
   const { upperStrand, middleStrand, lowerStrand, bunStrand } = PROFILE_PORTRAIT;
   return [
@@ -76,7 +77,7 @@ export function createProfileHead(): ArtShape[] {
 }
 
 /** Returns the shirt without its near sleeve, facing screen-right. */
-export function createProfileTorso(): ArtShape[] {
+export function createProfilePortraitTorso(): ArtShape[] {
   const { shirt, collar } = PROFILE_PORTRAIT;
   return [
     createFill([createClosedCurve(shirt)], 'shirt'),
@@ -85,6 +86,6 @@ export function createProfileTorso(): ArtShape[] {
   ];
 }
 
-export function createProfileSleeve(): ArtShape {
+export function createProfilePortraitSleeve(): ArtShape {
   return createOutlinedShape([createOpenCurve(PROFILE_PORTRAIT.sleeve)], 'shirt');
 }

@@ -1,5 +1,6 @@
-import type { HandPoint, HandPose, HandShape } from '../../../data/poses/wrists';
-import type { Contour, Point } from '../../../types/art';
+import type { Anchor, Contour, Point } from '../../../types/art';
+import type { HandPoint, HandPose, HandShape } from '../../../types/handPose';
+import { endWithCorner } from '../anchors';
 import { createClosedCurve, createOpenCurve } from '../contours';
 import {
   clampNumber,
@@ -41,6 +42,8 @@ const FINGERS = [
 /** Fingers taper, so they converge by this angle when they touch. */
 const CLOSED_SPREAD = -1.5;
 const TIP_ANCHOR_ANGLES = [84, 30];
+/** Joints of a finger's root: the middle of the palm, the knuckle and the middle joint. */
+const ROOT_JOINT_COUNT = 3;
 const THUMB_BASE: HandPoint = [7, 11, 2];
 const THUMB_NAIL_NORMAL: HandPoint = [0.3, -0.2, -0.93];
 
@@ -119,6 +122,15 @@ export function createDigitContour(
     ...getEdgeAnchors(pose, innerJoints, sign, margin),
     ...getEdgeAnchors(pose, outerJoints, -sign, margin).reverse(),
   ]);
+}
+
+/** Returns the outline of a finger from the middle of the palm to its middle joint. */
+export function createFingerRootContour(pose: HandPose, { joints }: Digit): Contour {
+  const [knuckle] = joints;
+  const palmJoint: Joint = { ...knuckle, position: [knuckle.position[0] * 0.86, 24, 0] };
+  const traceEdge = (sign: number): Anchor[] =>
+    endWithCorner(getEdgeAnchors(pose, [palmJoint, ...joints], sign, 0).slice(0, ROOT_JOINT_COUNT));
+  return createOpenCurve([...traceEdge(1), ...traceEdge(-1).reverse()]);
 }
 
 /** Returns 1 when the nail of `digit` faces the viewer, fading to 0 as it turns away. */

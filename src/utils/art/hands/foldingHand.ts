@@ -1,13 +1,13 @@
-import type { HandPose } from '../../../data/poses/wrists';
 import type { ArtShape } from '../../../types/art';
+import type { HandPose } from '../../../types/handPose';
 import { createCapsule } from '../contours';
+import { createOutlinedShape } from '../shapes';
 import { clampNumber } from '../vector';
 import { getFingers, interpolateJoint, type Digit, type Joint } from './digits';
 import {
   createFingerOverlays,
   createNails,
   createSilhouette,
-  createSkinOverlay,
   createThumbOverlay,
   OVERLAY_MARGIN,
 } from './hand';
@@ -49,7 +49,7 @@ function createFoldedPart(pose: HandPose, finger: Digit): ArtShape {
     projectPoint(pose, end.position),
     radius,
   );
-  return { ...createSkinOverlay([contour]), opacity: clampNumber(foldLength, 0, 1) };
+  return { ...createOutlinedShape([contour], 'skin'), opacity: clampNumber(foldLength, 0, 1) };
 }
 
 /** Returns `finger` with its end bone pointing at the wrist, so that its nail keeps its size. */

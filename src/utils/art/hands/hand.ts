@@ -1,26 +1,20 @@
-import type { HandPose } from '../../../data/poses/wrists';
 import type { ArtShape, Contour } from '../../../types/art';
-import { createCapsule } from '../contours';
-import { createLines, createMergedGroup, STROKE_WIDTH } from '../shapes';
+import type { HandPose } from '../../../types/handPose';
+import { createMergedGroup, createOutlinedShape, STROKE_WIDTH } from '../shapes';
 import {
   createDigitContour,
+  createFingerRootContour,
   createNailContour,
   getFingers,
   getNailOpacity,
   getThumb,
   interpolateJoint,
   type Digit,
-  type Joint,
 } from './digits';
-import { getHandScale, projectPoint } from './handSpace';
 import { createArmContour, createSkinLines, createThumbBase } from './palm';
 
-/** Puts a digit's own line just outside its skin, inside the outline of the whole hand. */
-export const OVERLAY_MARGIN = STROKE_WIDTH.detail / 2;
-
-export function createSkinOverlay(contours: Contour[]): ArtShape {
-  return { ...createLines(contours), fill: 'skin' };
-}
+/** Puts a digit's own line just outside its skin, where it continues the outline of the palm. */
+export const OVERLAY_MARGIN = STROKE_WIDTH.outline / 2;
 
 export function createNails(pose: HandPose, digits: readonly Digit[]): ArtShape {
   return {
@@ -32,16 +26,7 @@ export function createNails(pose: HandPose, digits: readonly Digit[]): ArtShape 
   };
 }
 
-function createMetacarpal(pose: HandPose, knuckle: Joint): Contour {
-  const base = projectPoint(pose, [knuckle.position[0] * 0.9, 24, 0]);
-  return createCapsule(
-    base,
-    projectPoint(pose, knuckle.position),
-    knuckle.radius * getHandScale(pose),
-  );
-}
-
-/** Returns the outlined skin of the forearm, palm, thumb and `fingers`, with its creases. */
+/** Returns the outlined skin of the forearm, palm, thumb and the roots of `fingers`, with its creases. */
 export function createSilhouette(
   pose: HandPose,
   fingers: readonly Digit[],
@@ -54,10 +39,7 @@ export function createSilhouette(
   const contours = [
     ...attachedContours,
     createArmContour(pose),
-    ...fingers.flatMap(({ joints }) => [
-      createMetacarpal(pose, joints[0]),
-      createDigitContour(pose, joints),
-    ]),
+    ...fingers.map((finger) => createFingerRootContour(pose, finger)),
   ];
   const skin = pose.isThumbBehind
     ? [...createMergedGroup(thumbContours, 'skinShade'), ...createMergedGroup(contours, 'skin')]
@@ -75,7 +57,7 @@ export function createFingerOverlays(pose: HandPose, fingers: readonly Digit[]):
     const nearJoints = [interpolateJoint(base, joints[0], 0.75), ...joints];
     const farJoints = [interpolateJoint(base, joints[0], 0.25), ...joints];
     const [inner, outer] = isInnerEdgeNear ? [nearJoints, farJoints] : [farJoints, nearJoints];
-    return createSkinOverlay([createDigitContour(pose, inner, outer, OVERLAY_MARGIN)]);
+    return createOutlinedShape([createDigitContour(pose, inner, outer, OVERLAY_MARGIN)], 'skin');
   });
 }
 
@@ -85,7 +67,7 @@ export function createThumbOverlay(pose: HandPose, startRatio = 0.85): ArtShape[
   const [, knuckle, joint, tip] = thumb.joints;
   const joints = [interpolateJoint(knuckle, joint, startRatio), joint, tip];
   return [
-    createSkinOverlay([createDigitContour(pose, joints, joints, OVERLAY_MARGIN)]),
+    createOutlinedShape([createDigitContour(pose, joints, joints, OVERLAY_MARGIN)], 'skin'),
     createNails(pose, [thumb]),
   ];
 }

@@ -1,5 +1,5 @@
-import type { HandMotion, HandPoint, HandPose, HandShape } from '../../../data/poses/wrists';
 import type { Point } from '../../../types/art';
+import type { HandMotion, HandPoint, HandPose, HandShape } from '../../../types/handPose';
 import { interpolateNumber, interpolatePoint, movePoint, toRadians } from '../vector';
 
 const HAND_SPACE_LENGTH = 100;

@@ -1,5 +1,6 @@
-import type { HandPoint, HandPose } from '../../../data/poses/wrists';
 import type { Anchor, ArtShape, Contour, Point } from '../../../types/art';
+import type { HandPoint, HandPose } from '../../../types/handPose';
+import { createCorner } from '../anchors';
 import { createCapsule, createClosedCurve, createOpenCurve, createParabola } from '../contours';
 import { createLines, STROKE_WIDTH } from '../shapes';
 import { clampNumber, interpolateNumber, interpolatePoint, movePoint, toRadians } from '../vector';
@@ -81,10 +82,11 @@ export function createThumbBase(pose: HandPose): Contour[] {
   return [
     createCapsule(project([3, 8, 0]), project(knuckle), 10.5 * scale, 7 * scale),
     createClosedCurve([
-      [...project(joint), 0],
+      createCorner(project(joint)),
       project(hollow),
-      [...project(INDEX_EDGE), 0],
-      [...project([12, 26, 2]), 0],
+      createCorner(project(INDEX_EDGE)),
+      createCorner(project([12, 26, 2])),
+      createCorner(project(knuckle)),
     ]),
   ];
 }

@@ -1,20 +1,24 @@
 import { FRONT_PORTRAIT } from '../../../data/poses/eyes';
 import { PRAYER_HAND } from '../../../data/poses/wrists';
 import type { Anchor, ArtShape, Contour, Point } from '../../../types/art';
-import { createCapsule, createOpenCurve } from '../contours';
-import { createFrontEyes } from '../face/frontEyes';
-import { createFrontHead, createFrontTorso } from '../face/portraits';
-import { appendReflection, createCurvePair } from '../face/symmetry';
+import { transformAnchors } from '../anchors';
+import { createArrow } from '../arrows';
+import { createOpenCurve } from '../contours';
+import { CLOSED_EYES, createFrontEyes } from '../face/frontEyes';
+import { createFrontPortraitHead, createFrontPortraitTorso } from '../face/portraits';
+import { createCurvePair } from '../face/symmetry';
+import { createBandMark } from '../marks';
 import {
+  addReflection,
   ART_SIZE,
-  createArrow,
   createLines,
   createOutlinedShape,
   STROKE_WIDTH,
   transformShapes,
 } from '../shapes';
 import { createTransform, getAngle, interpolateNumber, interpolatePoint } from '../vector';
-import { createRoundedMark } from './marks';
+
+const PORTRAIT_TRANSFORM = createTransform([120, 68], 0, 2.45);
 
 /**
  * Returns the screen-left arm of the prayer stretch, from the hem of its sleeve to the fingertips.
@@ -25,7 +29,7 @@ function createPrayerArm(progress: number): ArtShape[] {
   const elbow = interpolatePoint([44, 191], [38, 187], progress);
   const forearm = createTransform(elbow, getAngle(elbow, wrist));
   const moveToWrist = (anchors: readonly Anchor[]): Anchor[] =>
-    anchors.map(([x, y, smoothness]) => [ART_SIZE / 2 + x, wristY + y, smoothness]);
+    transformAnchors(anchors, createTransform([ART_SIZE / 2, wristY]));
   const createPart = (anchors: readonly Anchor[]): Contour => createOpenCurve(moveToWrist(anchors));
   const arm = createOpenCurve([
     [70.2, 165.7],
@@ -42,31 +46,30 @@ function createPrayerArm(progress: number): ArtShape[] {
     createOutlinedShape([createPart(PRAYER_HAND.indexFinger)], 'skinShade'),
     createOutlinedShape([arm], 'skin'),
     createLines([PRAYER_HAND.ringFinger, PRAYER_HAND.littleFinger].map(createPart)),
-    createRoundedMark([createCapsule(forearm([30, 2.5]), [103, wristY - 1], 5, 3.5)], progress),
+    createBandMark([9, forearm([25, 2.5]), forearm([47, 1.4]), [107, wristY - 1]], progress),
+  ];
+}
+
+export function buildPrayerStretchBackground(): ArtShape[] {
+  const portrait = [
+    ...createFrontPortraitTorso(FRONT_PORTRAIT.raisedShirt),
+    ...createFrontPortraitHead(),
+    ...createFrontEyes(CLOSED_EYES),
+  ];
+  return [
+    ...transformShapes(portrait, PORTRAIT_TRANSFORM),
+    createArrow({ from: [196, 80], to: [196, 122] }),
   ];
 }
 
 export function buildPrayerStretchFrame(progress: number): ArtShape[] {
-  const portrait = [
-    ...createFrontTorso(FRONT_PORTRAIT.raisedShirt),
-    ...createFrontHead(),
-    ...createFrontEyes({ closure: 1, gaze: 0 }),
-  ];
-  const transform = createTransform([120, 68], 0, 2.45);
   const hems = createLines(
     createCurvePair(FRONT_PORTRAIT.raisedHem),
     'outline',
     STROKE_WIDTH.outline,
   );
   return [
-    ...transformShapes(portrait, transform),
-    ...appendReflection(createPrayerArm(progress)),
-    ...transformShapes([hems], transform),
-    createArrow(
-      createOpenCurve([
-        [196, 80],
-        [196, 122],
-      ]),
-    ),
+    ...createPrayerArm(progress).map(addReflection),
+    ...transformShapes([hems], PORTRAIT_TRANSFORM),
   ];
 }

@@ -1,31 +1,26 @@
-import {
-  EXTENSOR_STRETCH,
-  FLEXOR_STRETCH,
-  SIDE_BEND_HANDS,
-  type AssistedStretch,
-} from '../../../data/poses/wrists';
+import { EXTENSOR_STRETCH, FLEXOR_STRETCH, SIDE_BEND_HANDS } from '../../../data/poses/wrists';
 import type { ArtDefinition, ArtShape } from '../../../types/art';
-import { createArc, createEllipse } from '../contours';
-import { createArrow } from '../shapes';
-import { buildFingerGlidesFrame } from './fingerGlides';
-import { buildForearmTurnsFrame } from './forearmTurns';
+import type { AssistedStretch } from '../../../types/handPose';
+import { createArrow } from '../arrows';
+import { buildFingerGlidesBackground, buildFingerGlidesFrame } from './fingerGlides';
+import { buildForearmTurnsBackground, buildForearmTurnsFrame } from './forearmTurns';
 import { createHand } from './hand';
+import { createForearmMark, createWristMark } from './handMarks';
 import { getHandPose } from './handSpace';
-import { createForearmMark, createRoundedMark } from './marks';
-import { buildPrayerStretchFrame } from './prayerStretch';
+import { buildPrayerStretchBackground, buildPrayerStretchFrame } from './prayerStretch';
 
 function createAssistedStretchArt(stretch: AssistedStretch): ArtDefinition {
   return {
     motion: { kind: 'hold', travelMs: 2000 },
     stillProgress: 1,
-    keyframeCount: 4,
+    sampleCount: 4,
     buildFrame: (progress) => {
       const pose = getHandPose(stretch.stretchedHand, progress);
       return [
         ...createHand(pose),
         createForearmMark(pose, stretch.markEdge, progress),
         ...createHand(getHandPose(stretch.assistingHand, progress)),
-        createArrow(createArc(...stretch.arrow)),
+        createArrow(stretch.arrow),
       ];
     },
   };
@@ -34,9 +29,12 @@ function createAssistedStretchArt(stretch: AssistedStretch): ArtDefinition {
 function buildSideBendsFrame(progress: number): ArtShape[] {
   const hands = SIDE_BEND_HANDS.flatMap((motion) => {
     const pose = getHandPose(motion, progress);
-    return [...createHand(pose), createRoundedMark([createEllipse(pose.wrist, 8)])];
+    return [...createHand(pose), createWristMark(pose)];
   });
-  return [...hands, createArrow(createArc([120, 130], 98, -116, -64), true)];
+  return [
+    ...hands,
+    createArrow({ from: [77, 42], to: [163, 42], sweep: 52, isDoubleHeaded: true }),
+  ];
 }
 
 export const WRIST_ART: Record<string, ArtDefinition> = {
@@ -45,25 +43,28 @@ export const WRIST_ART: Record<string, ArtDefinition> = {
   'prayer-stretch': {
     motion: { kind: 'hold', travelMs: 2200 },
     stillProgress: 1,
-    keyframeCount: 4,
+    sampleCount: 4,
+    buildBackground: buildPrayerStretchBackground,
     buildFrame: buildPrayerStretchFrame,
   },
   'finger-glides': {
-    motion: { kind: 'cycle', travelMs: 7000 },
-    stillProgress: 0,
-    keyframeCount: 41,
+    motion: { kind: 'alternate', travelMs: 1400, holdMs: 700 },
+    stillProgress: 0.5,
+    sampleCount: 13,
+    buildBackground: buildFingerGlidesBackground,
     buildFrame: buildFingerGlidesFrame,
   },
   'wrist-side-bends': {
     motion: { kind: 'repeat', travelMs: 1500, holdMs: 400, restMs: 400 },
     stillProgress: 0,
-    keyframeCount: 7,
+    sampleCount: 5,
     buildFrame: buildSideBendsFrame,
   },
   'forearm-turns': {
     motion: { kind: 'repeat', travelMs: 1500, holdMs: 700, restMs: 700 },
     stillProgress: 0,
-    keyframeCount: 25,
+    sampleCount: 17,
+    buildBackground: buildForearmTurnsBackground,
     buildFrame: buildForearmTurnsFrame,
   },
 };
