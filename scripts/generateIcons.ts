@@ -10,8 +10,10 @@ import { ART_COLORS_BY_SCHEME } from '../src/constants/artColors';
 import { COLORS_BY_SCHEME } from '../src/constants/colors';
 import { FRONT_PORTRAIT } from '../src/data/poses/eyes';
 import type { Contour } from '../src/types/art';
+import { transformAnchors } from '../src/utils/art/anchors';
 import {
   createArc,
+  createCapsule,
   createEllipse,
   createOpenCurve,
   createParabola,
@@ -28,6 +30,8 @@ const ART_COLORS = ART_COLORS_BY_SCHEME.light;
 const BADGE_RADIUS = 35;
 const OUTLINE_WIDTH = 0.8;
 const HEAD_TRANSFORM = createTransform([-3.5, 4.5], -24);
+/** The wrist is the origin, and the fingers point along +x. */
+const HAND_TRANSFORM = createTransform([7.6, -22], 203);
 /** Android keeps a circle of 66 in 108 of an adaptive icon, and of 2 in 3 of a splash icon. */
 const SAFE_ZONE_RATIO = 0.6;
 
@@ -37,10 +41,18 @@ const NECK = createOpenCurve([
 ]);
 // prettier-ignore
 const RAISED_ARM = createOpenCurve([
-  [24.2, 13], [25.2, 2], [22.8, -10.4], [15, -21], [4.6, -27.6], [-3, -30.4], [-10.4, -29.8],
-  [-12.6, -27.8], [-10.4, -26.4], [-4.2, -25.8, 0], [-5.6, -24], [-4, -22.8], [2, -22.6],
-  [9.4, -16.2], [14.8, -7.4], [16, 2], [14.4, 12],
+  [24.2, 13], [25.2, 2], [23.6, -8.6], [16.6, -18.4],
+  ...transformAnchors([[0, 2.6], [4, 3.5], [8, 4, 0], [8.6, -3.7, 0], [4, -3.8], [0, -2.6]], HAND_TRANSFORM),
+  [11.2, -14.6], [15.4, -6.4], [16, 2], [14.4, 12],
 ]);
+/** Little finger to index finger, then the thumb. */
+const DIGITS = [
+  createCapsule([7, 2.9], [12.8, 4.6], 1.05, 0.9),
+  createCapsule([8, 1.1], [15.2, 1.9], 1.1, 0.95),
+  createCapsule([8, -0.8], [16.2, -1.1], 1.1, 0.95),
+  createCapsule([7.6, -2.6], [14.8, -4], 1.15, 0.95),
+  createCapsule([2.8, -1.9], [7.6, -6.8], 1.8, 1.05),
+].map((contour) => transformContour(contour, HAND_TRANSFORM));
 // prettier-ignore
 const SHIRT = createOpenCurve([
   [-20, 44], [-17.6, 33], [-12.6, 27.6], [-4.4, 23.4, 0], [0, 26], [5, 26.2], [8.8, 23.6],
@@ -73,7 +85,10 @@ function renderFigure(colors: FigureColors, outlineWidth: number): string {
   const mouth = createParabola([[-2.7, 8.8], [0, 10.1], [2.7, 8.8]]);
   const cheeks = [-6.4, 6.4].map((x) => createEllipse([x, 6.9], 2.1, 1.5));
   return [
-    renderPart([NECK, RAISED_ARM], colors.skin),
+    // A wide stroke under plain fills gives the arm and its digits one outline.
+    renderPath([RAISED_ARM, ...DIGITS], 'none', colors.outline, outlineWidth * 1.7),
+    ...[RAISED_ARM, ...DIGITS].map((contour) => renderPath([contour], colors.skin)),
+    renderPart([NECK], colors.skin),
     renderPart([SHIRT], colors.shirt),
     renderPart(tiltContours([createEllipse([0, -19], 6.6, 6)]), colors.hair),
     renderPart(tiltContours([createEllipse([0, -3.6], 12.8, 12.6)]), colors.hair),
@@ -96,7 +111,7 @@ function renderArrow(color: string): string {
 function renderColorMark(): string {
   return [
     renderPath([createEllipse([0, 0], BADGE_RADIUS)], COLORS.tintAmber),
-    renderArrow(ART_COLORS.stretch),
+    renderArrow(ART_COLORS.arrow),
     renderFigure(ART_COLORS, OUTLINE_WIDTH),
   ].join('');
 }
