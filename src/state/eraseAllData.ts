@@ -1,5 +1,8 @@
+import { ignoreFailure } from '../utils/ignoreFailure';
 import { userDataErased } from './appEvents';
+import { loadHistory } from './slices/history';
 import { syncReminder } from './slices/reminder';
+import { loadRoutines } from './slices/routines';
 import { errorReported, toastRequested } from './slices/toast';
 import type { AsyncThunk } from './store';
 
@@ -12,6 +15,9 @@ export function eraseAllData(): AsyncThunk {
       dispatch(toastRequested({ tone: 'success', text: 'All data erased' }));
     } catch {
       dispatch(errorReported("Couldn't erase your data. Try again."));
+      // A failed erase can be partial, so the screens switch to what is still stored.
+      await dispatch(loadHistory());
+      await ignoreFailure(() => dispatch(loadRoutines()));
     }
   });
 }

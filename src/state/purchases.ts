@@ -2,7 +2,7 @@ import pTimeout from 'p-timeout';
 import type { PlanOffer } from '../services/billing';
 import { openSubscriptionSettings } from '../services/systemLinks';
 import type { PurchasablePlan } from '../types/entitlement';
-import { applyStoreAnswer } from './slices/access';
+import { applyStoreAnswer, createRequestId } from './slices/access';
 import { errorReported, type ToastMessage, toastRequested } from './slices/toast';
 import type { AsyncThunk } from './store';
 
@@ -40,10 +40,13 @@ export function purchasePlan(plan: PurchasablePlan): AsyncThunk<{ isPending: boo
 }
 
 export function restorePurchases(): AsyncThunk {
-  return async (dispatch, _getState, { billing }) => {
+  return async (dispatch, getState, { billing }) => {
+    const requestId = dispatch(createRequestId());
     const request = billing.restore().then((status) => {
-      dispatch(toastRequested(status.active ? TOASTS.restored : TOASTS.nothingToRestore));
-      return dispatch(applyStoreAnswer(status));
+      // Signing in can reveal a purchase that later requests missed, so a found one always applies.
+      void dispatch(applyStoreAnswer(status, status.active ? undefined : requestId));
+      const isGranted = getState().access.status === 'granted';
+      dispatch(toastRequested(isGranted ? TOASTS.restored : TOASTS.nothingToRestore));
     });
     try {
       await pTimeout(request, STORE_TIMEOUT);

@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import { ignoreFailure } from '../../utils/ignoreFailure';
 import { KEY_PREFIX, type RecordType } from './recordTypes';
 
 const FORMAT_VERSION = 1;
@@ -23,17 +24,21 @@ export interface KeyValueStorage {
 /** Versioned, validated values on top of a key-value storage. Callers serialize their calls. */
 export interface RecordStore {
   readRecord<Value>(recordType: RecordType<Value>): Promise<Value>;
-  /** A null `value` removes the key. */
-  writeRecord<Value>(recordType: RecordType<Value>, value: Value): Promise<void>;
+  /** A null `value` removes the key. An unreadable stored value is first copied to another key. */
+  writeRecord<Value>(recordType: RecordType<Value>, value: Value | null): Promise<void>;
   listKeys(prefix: string): Promise<string[]>;
-  /** Removes `keys` without keeping a copy of unreadable values. */
+  /** Removes the record without keeping a copy. After a rejection the record is still stored. */
+  eraseRecord<Value>(recordType: RecordType<Value>): Promise<void>;
+  /** Removes `keys` without keeping a copy. After a rejection any of them may be gone. */
   eraseKeys(keys: string[]): Promise<void>;
+  /** Whether any value read since launch failed validation. */
   hasUnreadableData(): boolean;
 }
 
 interface CacheEntry<Value> {
   value: Value;
-  /** The stored text, when any part of it failed validation. */
+  isStored: boolean;
+  /** The stored text, when any part of it failed validation and it has no copy yet. */
   unreadableText: string | null;
 }
 
@@ -45,6 +50,7 @@ export function createRecordStore(storage: KeyValueStorage): RecordStore {
   // Holds only values that storage confirmed. On iOS a rejected write stays in AsyncStorage's own
   // memory cache, so reading the key again would return data that is not on disk.
   const cache = new Map<string, CacheEntry<unknown>>();
+  let hasUnreadableData = false;
 
   async function loadEntry<Value>(recordType: RecordType<Value>): Promise<CacheEntry<Value>> {
     const cachedEntry = cache.get(recordType.key);
@@ -55,36 +61,60 @@ export function createRecordStore(storage: KeyValueStorage): RecordStore {
     const { value, isIntact } = recordType.parseData(
       envelope.success ? envelope.output.data : undefined,
     );
-    const entry = { value, unreadableText: isIntact ? null : text };
+    const entry = { value, isStored: text !== null, unreadableText: isIntact ? null : text };
+    if (entry.unreadableText !== null) hasUnreadableData = true;
     cache.set(recordType.key, entry);
     return entry;
+  }
+
+  function persistValue(key: string, value: unknown): Promise<void> {
+    return value === null ? storage.removeItem(key) : storage.setItem(key, serializeRecord(value));
+  }
+
+  async function replaceValue<Value>(
+    recordType: RecordType<Value>,
+    value: Value | null,
+  ): Promise<void> {
+    const { key } = recordType;
+    const previous = await loadEntry(recordType);
+    try {
+      await persistValue(key, value);
+    } catch (error) {
+      // On iOS the next write to any key would flush the rejected value from the memory cache to
+      // disk. Writing the previous value resets that cache, even when this write is rejected too.
+      await ignoreFailure(() => persistValue(key, previous.isStored ? previous.value : null));
+      throw error;
+    }
+    cache.set(key, {
+      value: value ?? recordType.parseData(undefined).value,
+      isStored: value !== null,
+      unreadableText: null,
+    });
   }
 
   return {
     readRecord: async (recordType) => (await loadEntry(recordType)).value,
 
     async writeRecord(recordType, value) {
-      const { key } = recordType;
       const entry = await loadEntry(recordType);
       if (entry.unreadableText !== null) {
-        const backupKey = `${key.replace(KEY_PREFIX, UNREADABLE_KEY_PREFIX)}/${nanoid()}`;
+        const backupKey = `${recordType.key.replace(KEY_PREFIX, UNREADABLE_KEY_PREFIX)}/${nanoid()}`;
         await storage.setItem(backupKey, entry.unreadableText);
         entry.unreadableText = null;
       }
-      if (value === null) await storage.removeItem(key);
-      else await storage.setItem(key, serializeRecord(value));
-      entry.value = value;
+      await replaceValue(recordType, value);
     },
 
     listKeys: async (prefix) =>
       (await storage.getAllKeys()).filter((key) => key.startsWith(prefix)),
 
+    eraseRecord: (recordType) => replaceValue(recordType, null),
+
     async eraseKeys(keys) {
-      if (keys.length === 0) return;
-      await storage.multiRemove(keys);
       keys.forEach((key) => cache.delete(key));
+      if (keys.length > 0) await storage.multiRemove(keys);
     },
 
-    hasUnreadableData: () => [...cache.values()].some((entry) => entry.unreadableText !== null),
+    hasUnreadableData: () => hasUnreadableData,
   };
 }

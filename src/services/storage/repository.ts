@@ -15,7 +15,14 @@ import {
   SNAPSHOT_RECORD,
   STREAK_RECORD,
 } from './recordTypes';
-import { cacheStreak, listMonths, readAllMonths, readMonths, updateMonth } from './sessionRecords';
+import {
+  cacheStreak,
+  listMonths,
+  readAllMonths,
+  readCachedStreak,
+  readMonths,
+  updateMonth,
+} from './sessionRecords';
 
 export interface LaunchData {
   settings: Settings;
@@ -30,11 +37,12 @@ export interface LaunchData {
 
 /** All stored data. Calls run one at a time, in order, and reject when storage fails. */
 export interface Repository {
-  loadLaunchData(): Promise<LaunchData>;
+  loadLaunchData(today: string): Promise<LaunchData>;
   loadHistory(today: string): Promise<SessionsByMonth>;
   /** Idempotent by `session.id`. */
   saveSession(session: Session, today: string): Promise<SessionsByMonth>;
   deleteSession(session: Session, today: string): Promise<SessionsByMonth>;
+  loadRoutines(): Promise<CustomRoutine[]>;
   /** Idempotent by `routine.id`. The saved routine moves to the front of the list. */
   saveRoutine(routine: CustomRoutine): Promise<CustomRoutine[]>;
   deleteRoutine(routineId: string): Promise<CustomRoutine[]>;
@@ -51,13 +59,13 @@ function excludeId<Item extends { id: string }>(items: Item[], id: string): Item
   return items.filter((item) => item.id !== id);
 }
 
-async function readLaunchData(store: RecordStore): Promise<LaunchData> {
+async function readLaunchData(store: RecordStore, today: string): Promise<LaunchData> {
   const [settings, entitlement, routines, snapshot, cachedStreak, months] = await Promise.all([
     store.readRecord(SETTINGS_RECORD),
     store.readRecord(ENTITLEMENT_RECORD),
     store.readRecord(ROUTINES_RECORD),
     store.readRecord(SNAPSHOT_RECORD),
-    store.readRecord(STREAK_RECORD),
+    readCachedStreak(store, today),
     listMonths(store),
   ]);
   const launchMonths = cachedStreak ? months.slice(0, 1) : months;
@@ -72,11 +80,27 @@ async function readLaunchData(store: RecordStore): Promise<LaunchData> {
   };
 }
 
+async function removeSession(
+  store: RecordStore,
+  { id, localDay }: Session,
+  today: string,
+): Promise<SessionsByMonth> {
+  // A final snapshot that could not be removed would log the session again at the next launch.
+  const snapshot = await store.readRecord(SNAPSHOT_RECORD);
+  if (snapshot?.sessionId === id) await store.writeRecord(SNAPSHOT_RECORD, null);
+  return updateMonth(store, getMonth(localDay), today, (sessions) => excludeId(sessions, id));
+}
+
 async function eraseUserKeys(store: RecordStore): Promise<void> {
   // The streak goes first, so that an interrupted erase leaves no cache of removed sessions.
   await store.eraseKeys([STREAK_RECORD.key]);
   const keys = await store.listKeys(KEY_PREFIX);
-  await store.eraseKeys(keys.filter((key) => key !== ENTITLEMENT_RECORD.key));
+  await store.eraseKeys(
+    keys.filter((key) => key !== ENTITLEMENT_RECORD.key && key !== SETTINGS_RECORD.key),
+  );
+  // The settings go last, so that onboarding never follows an incomplete erase. On iOS this write
+  // also flushes the removals of an earlier, rejected attempt, whose keys are no longer listed.
+  await store.eraseRecord(SETTINGS_RECORD);
 }
 
 export function createRepository(storage: KeyValueStorage): Repository {
@@ -95,7 +119,7 @@ export function createRepository(storage: KeyValueStorage): Repository {
   }
 
   return {
-    loadLaunchData: () => enqueueTask(() => readLaunchData(store)),
+    loadLaunchData: (today) => enqueueTask(() => readLaunchData(store, today)),
     loadHistory: (today) =>
       enqueueTask(async () => {
         const allMonths = await readAllMonths(store);
@@ -109,10 +133,8 @@ export function createRepository(storage: KeyValueStorage): Repository {
           ...excludeId(sessions, session.id),
         ]),
       ),
-    deleteSession: ({ id, localDay }, today) =>
-      enqueueTask(() =>
-        updateMonth(store, getMonth(localDay), today, (sessions) => excludeId(sessions, id)),
-      ),
+    deleteSession: (session, today) => enqueueTask(() => removeSession(store, session, today)),
+    loadRoutines: () => enqueueTask(() => store.readRecord(ROUTINES_RECORD)),
     saveRoutine: (routine) =>
       updateRecord(ROUTINES_RECORD, (routines) => [routine, ...excludeId(routines, routine.id)]),
     deleteRoutine: (routineId) =>

@@ -1,4 +1,4 @@
-import type { Session, SessionsByMonth } from '../../types/session';
+import type { Session, SessionsByMonth, Streak } from '../../types/session';
 import { flattenMonths, sortNewestFirst } from '../../utils/session';
 import { calculateStreak } from '../../utils/streak';
 import type { RecordStore } from './recordStore';
@@ -26,13 +26,25 @@ export async function readAllMonths(store: RecordStore): Promise<SessionsByMonth
   return readMonths(store, await listMonths(store));
 }
 
+/** Returns null when there is no cache, or when the date has moved back behind the cached run. */
+export async function readCachedStreak(store: RecordStore, today: string): Promise<Streak | null> {
+  const streak = await store.readRecord(STREAK_RECORD);
+  return streak?.lastCountedDay && streak.lastCountedDay > today ? null : streak;
+}
+
 export async function cacheStreak(
   store: RecordStore,
   allMonths: SessionsByMonth,
   today: string,
 ): Promise<void> {
+  const sessions = flattenMonths(allMonths);
+  // A session after `today` changes the streak when its day comes, which a cache would miss.
+  const hasLaterSession = (sessions[0]?.localDay ?? today) > today;
   try {
-    await store.writeRecord(STREAK_RECORD, calculateStreak(flattenMonths(allMonths), today));
+    await store.writeRecord(
+      STREAK_RECORD,
+      hasLaterSession ? null : calculateStreak(sessions, today),
+    );
   } catch {
     // Nothing is lost: the next launch recomputes the streak from the sessions.
   }
@@ -52,7 +64,7 @@ export async function updateMonth(
   const sessions = sortNewestFirst(updateSessions(allMonths[month] ?? []));
   allMonths[month] = sessions;
   await store.writeRecord(STREAK_RECORD, null);
-  await store.writeRecord(getSessionsRecord(month), sessions);
+  await store.writeRecord(getSessionsRecord(month), sessions.length > 0 ? sessions : null);
   await cacheStreak(store, allMonths, today);
   return allMonths;
 }

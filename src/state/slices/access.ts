@@ -4,7 +4,7 @@ import type { Entitlement, EntitlementStatus, PurchasablePlan } from '../../type
 import { type Access, getCachedAccess } from '../../utils/entitlement';
 import { launchDataLoaded } from '../appEvents';
 import { pauseSession } from '../playerControls';
-import type { AsyncThunk, RootState } from '../store';
+import type { AppThunk, AsyncThunk, RootState } from '../store';
 import { errorReported } from './toast';
 
 const ACCESS_CHECK_TIMEOUT_MS = 5000;
@@ -12,35 +12,49 @@ const ACCESS_CHECK_TIMEOUT_MS = 5000;
 interface AccessState {
   status: Access;
   entitlement: Entitlement | null;
+  /** Request ids increase, so that a late answer never replaces the answer to a later request. */
+  latestRequestId: number;
+  answeredRequestId: number;
 }
 
-const initialState: AccessState = { status: 'checking', entitlement: null };
+const initialState: AccessState = {
+  status: 'checking',
+  entitlement: null,
+  latestRequestId: 0,
+  answeredRequestId: 0,
+};
 
 const slice = createSlice({
   name: 'access',
   initialState,
   reducers: {
+    requestStarted(state) {
+      state.latestRequestId += 1;
+    },
     refreshStarted(state, action: PayloadAction<{ timestamp: string }>) {
-      if (state.status !== 'granted') return;
-      state.status = getCachedAccess(state.entitlement, action.payload.timestamp);
+      const cachedAccess = getCachedAccess(state.entitlement, action.payload.timestamp);
+      // An open Paywall stays open while the store is asked again.
+      if (state.status !== 'locked' || cachedAccess === 'granted') state.status = cachedAccess;
     },
     refreshFailed(state) {
       if (state.status === 'checking') state.status = 'locked';
     },
-    storeAnswered(state, { payload: entitlement }: PayloadAction<Entitlement>) {
+    storeAnswered(state, action: PayloadAction<{ entitlement: Entitlement; requestId: number }>) {
+      const { entitlement, requestId } = action.payload;
       state.entitlement = entitlement;
       state.status = entitlement.active ? 'granted' : 'locked';
+      state.answeredRequestId = requestId;
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(launchDataLoaded, (_state, { payload: { entitlement, instant } }) => ({
-      entitlement,
-      status: getCachedAccess(entitlement, instant.timestamp),
-    })),
+    builder.addCase(launchDataLoaded, (state, { payload: { entitlement, instant } }) => {
+      state.entitlement = entitlement;
+      state.status = getCachedAccess(entitlement, instant.timestamp);
+    }),
 });
 
 export const accessReducer = slice.reducer;
-const { refreshStarted, refreshFailed, storeAnswered } = slice.actions;
+const { requestStarted, refreshStarted, refreshFailed, storeAnswered } = slice.actions;
 
 /** Selects the group of screens that the user can reach. */
 export function selectAppStage(state: RootState): 'onboarding' | Access {
@@ -52,12 +66,27 @@ export function selectActivePlan({ access }: RootState): PurchasablePlan | null 
   return access.status === 'granted' && plan !== 'none' ? plan : null;
 }
 
-/** Applies a confirmed answer of the store at once, then caches it. */
-export function applyStoreAnswer({ active, plan }: EntitlementStatus): AsyncThunk {
-  return async (dispatch, _getState, { repository, clock }) => {
+/** Returns the `requestId` for a request to the store that starts now. */
+export function createRequestId(): AppThunk<number> {
+  return (dispatch, getState) => {
+    dispatch(requestStarted());
+    return getState().access.latestRequestId;
+  };
+}
+
+/**
+ * Applies a confirmed answer of the store at once, then caches it. An answer without a `requestId`,
+ * such as a purchase or a refund, is newer than every request in progress.
+ */
+export function applyStoreAnswer(
+  { active, plan }: EntitlementStatus,
+  requestId?: number,
+): AsyncThunk {
+  return async (dispatch, getState, { repository, clock }) => {
+    if (requestId !== undefined && requestId < getState().access.answeredRequestId) return;
     const entitlement = { active, plan, checkedAt: clock.getInstant().timestamp };
     if (!active) void dispatch(pauseSession());
-    dispatch(storeAnswered(entitlement));
+    dispatch(storeAnswered({ entitlement, requestId: requestId ?? dispatch(createRequestId()) }));
     try {
       await repository.saveEntitlement(entitlement);
     } catch {
@@ -70,12 +99,11 @@ export function applyStoreAnswer({ active, plan }: EntitlementStatus): AsyncThun
 export function refreshEntitlement(): AsyncThunk {
   return async (dispatch, getState, { billing, clock }) => {
     dispatch(refreshStarted({ timestamp: clock.getInstant().timestamp }));
-    const entitlementAtRequest = getState().access.entitlement;
-    const request = billing.getEntitlement().then(async (status) => {
-      // A purchase that completed in the meantime is newer than this answer.
-      if (getState().access.entitlement !== entitlementAtRequest) return;
-      await dispatch(applyStoreAnswer(status));
-    });
+    if (getState().access.status !== 'granted') void dispatch(pauseSession());
+    const requestId = dispatch(createRequestId());
+    const request = billing
+      .getEntitlement()
+      .then((status) => dispatch(applyStoreAnswer(status, requestId)));
     try {
       await pTimeout(request, { milliseconds: ACCESS_CHECK_TIMEOUT_MS });
     } catch {

@@ -17,8 +17,9 @@ export const launchReducer = slice.reducer;
 export function loadLaunchData(): AsyncThunk {
   return async (dispatch, _getState, { repository, clock }) => {
     try {
-      const launchData = await repository.loadLaunchData();
-      dispatch(launchDataLoaded({ ...launchData, instant: clock.getInstant() }));
+      const instant = clock.getInstant();
+      const launchData = await repository.loadLaunchData(instant.localDay);
+      dispatch(launchDataLoaded({ ...launchData, instant }));
       dispatch(reportUnreadableData());
     } catch {
       dispatch(slice.actions.launchFailed());

@@ -76,9 +76,9 @@ export function setReminderTime(reminderTime: string): AsyncThunk {
 
 /** Android applies the setting to new alarms only, so the reminder is rescheduled on return. */
 export function requestExactAlarms(): AsyncThunk {
-  return async (dispatch) => {
+  return async (dispatch, _getState, { enqueueReminderTask }) => {
     try {
-      await dispatch(storeSettings({ notificationId: null }));
+      await enqueueReminderTask(() => dispatch(storeSettings({ notificationId: null })));
       await openExactAlarmSettings();
     } catch {
       dispatch(errorReported("Couldn't open the alarm setting. Try again."));

@@ -10,7 +10,7 @@ const slice = createSlice({
   name: 'routines',
   initialState: [] as CustomRoutine[],
   reducers: {
-    routinesSaved: (_routines, action: PayloadAction<CustomRoutine[]>) => action.payload,
+    routinesReceived: (_routines, action: PayloadAction<CustomRoutine[]>) => action.payload,
   },
   extraReducers: (builder) =>
     builder
@@ -19,7 +19,7 @@ const slice = createSlice({
 });
 
 export const routinesReducer = slice.reducer;
-const { routinesSaved } = slice.actions;
+const { routinesReceived } = slice.actions;
 
 /** The custom routines, most recently saved first. */
 export function selectCustomRoutines(state: RootState): CustomRoutine[] {
@@ -28,6 +28,13 @@ export function selectCustomRoutines(state: RootState): CustomRoutine[] {
 
 export function selectRoutine(state: RootState, routineId: string | null): Routine | undefined {
   return findBuiltInRoutine(routineId) ?? state.routines.find(({ id }) => id === routineId);
+}
+
+/** Rejects when storage fails. */
+export function loadRoutines(): AsyncThunk {
+  return async (dispatch, _getState, { repository }) => {
+    dispatch(routinesReceived(await repository.loadRoutines()));
+  };
 }
 
 /** Creates or replaces the custom routine with `routine.id`. Resolves with whether it was saved. */
@@ -42,7 +49,9 @@ export function saveRoutine(routine: Routine): AsyncThunk<boolean> {
     const updatedAt = clock.getInstant().timestamp;
     const createdAt = storedRoutine?.createdAt ?? updatedAt;
     try {
-      dispatch(routinesSaved(await repository.saveRoutine({ ...routine, createdAt, updatedAt })));
+      dispatch(
+        routinesReceived(await repository.saveRoutine({ ...routine, createdAt, updatedAt })),
+      );
       return true;
     } catch {
       dispatch(errorReported("Couldn't save the routine. Try again."));
@@ -55,7 +64,7 @@ export function saveRoutine(routine: Routine): AsyncThunk<boolean> {
 export function deleteRoutine(routineId: string): AsyncThunk<boolean> {
   return async (dispatch, _getState, { repository }) => {
     try {
-      dispatch(routinesSaved(await repository.deleteRoutine(routineId)));
+      dispatch(routinesReceived(await repository.deleteRoutine(routineId)));
       dispatch(toastRequested({ tone: 'success', text: 'Routine deleted' }));
       return true;
     } catch {

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PlayerState } from '../../types/player';
+import { ignoreFailure } from '../../utils/ignoreFailure';
 import { isSessionOver } from '../../utils/player';
 import { buildSession, shouldLogSession } from '../../utils/session';
 import type { AsyncThunk, RootState } from '../store';
@@ -76,7 +77,8 @@ export function closeSession(): AsyncThunk {
       // The final snapshot lets the next launch log the session if the app stops in between.
       await repository.saveSnapshot(player);
       await dispatch(storeSession(buildSession(player)));
-      await repository.removeSnapshot();
+      // The session is saved. If its snapshot remains, the next launch saves the same id again.
+      await ignoreFailure(() => repository.removeSnapshot());
       dispatch(sessionClosed(player.sessionId));
     } catch {
       dispatch(sessionSaveFailed(player.sessionId));
