@@ -6,11 +6,12 @@ import {
 } from '../constants/limits';
 
 const COPY_SUFFIX = ' copy';
-const LINE_BREAKS = /[\r\n\u0085\u2028\u2029]+/g;
-/** Matches text with only white space, zero-width characters and direction marks. */
-const BLANK_TEXT = /^[\s\u200B-\u200F\u2060]*$/;
-/** Arabic-Indic and Persian digits, which the number pad types in those locales. */
-const ARABIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
+const LINE_BREAKS = /[\r\n\v\f\u0085\u2028\u2029]+/g;
+/** The soft hyphen, zero-width characters and direction marks, which pasted text often carries. */
+const INVISIBLE_CHARACTERS = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
+/** The zero of each script that number pads type: Arabic, Persian, Devanagari, Bengali, Burmese. */
+const ZERO_CHAR_CODES = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x1040];
+const NON_ASCII_CHARACTERS = /[\u0080-\uFFFF]/g;
 const SECONDS_PATTERN = /^([+-]?\d+(?:[.,]\d*)?)\s*(?:s|secs?|seconds?)?$/i;
 
 export function replaceLineBreaks(text: string): string {
@@ -28,7 +29,8 @@ export function measureName(text: string): number {
 
 /** Returns the message to show beside the name field, or null for a valid name. */
 export function validateName(text: string): string | null {
-  if (BLANK_TEXT.test(text)) return 'Give your routine a name.';
+  const visibleText = normalizeName(text.replace(INVISIBLE_CHARACTERS, ''));
+  if (visibleText === '') return 'Give your routine a name.';
   if (measureName(text) > MAX_ROUTINE_NAME_LENGTH) {
     return `Use ${MAX_ROUTINE_NAME_LENGTH} characters or fewer.`;
   }
@@ -45,11 +47,19 @@ export function clampSeconds(seconds: number): number {
   return Math.min(MAX_STEP_SECONDS, Math.max(MIN_STEP_SECONDS, roundedSeconds));
 }
 
+/** Returns `character` unchanged unless it is a digit of a script in `ZERO_CHAR_CODES`. */
+function convertToAsciiDigit(character: string): string {
+  const charCode = character.charCodeAt(0);
+  const zeroCharCode = ZERO_CHAR_CODES.find((zero) => charCode >= zero && charCode <= zero + 9);
+  return zeroCharCode === undefined ? character : String(charCode - zeroCharCode);
+}
+
 /** Returns the rounded and clamped seconds in `text`, or null when it is not a number. */
 export function parseSeconds(text: string): number | null {
   const asciiText = text
     .normalize('NFKC')
-    .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(NON_ASCII_CHARACTERS, convertToAsciiDigit)
     .replace(/,(?=\d{3})/g, '')
     .trim();
   const numberText = SECONDS_PATTERN.exec(asciiText)?.[1];
