@@ -27,6 +27,15 @@ function getMonotonicMs(): number {
   return Math.round(performance.now());
 }
 
+/**
+ * Returns 0–23. Hermes does not guarantee `hourCycle: 'h23'`: iOS can apply the phone's 12-hour
+ * setting to the pattern, and Android requests the hours 1–24 from ICU.
+ */
+function normalizeHour(hour: number, localText: string): number {
+  if (localText.includes('PM')) return (hour % 12) + 12;
+  return hour % (localText.includes('AM') ? 12 : 24);
+}
+
 // Hermes caches the time zone of Date for the life of the process. A new Intl formatter reads the
 // current zone, so formatters without a `timeZone` option are never reused.
 function getInstant(): Instant {
@@ -45,25 +54,42 @@ function getInstant(): Instant {
     monotonicMs: getMonotonicMs(),
     timestamp: date.toISOString(),
     localDay: `${year}-${month}-${day}`,
-    secondsSinceMidnight: Number(hour) * 3600 + Number(minute) * 60 + Number(second),
+    secondsSinceMidnight:
+      normalizeHour(Number(hour), localText) * 3600 + Number(minute) * 60 + Number(second),
   };
 }
 
-function formatTime(timestamp: string, timeZone?: 'UTC'): string {
+/** Returns undefined when the phone reports no setting, so that the locale decides. */
+function getHourCycle(): 'h12' | 'h23' | undefined {
   const { uses24hourClock } = getCalendars()[0];
+  if (uses24hourClock === null) return undefined;
+  return uses24hourClock ? 'h23' : 'h12';
+}
+
+function formatTime(timestamp: string, timeZone?: 'UTC'): string {
   return new Intl.DateTimeFormat(getLocales()[0].languageTag, {
     hour: 'numeric',
     minute: '2-digit',
-    hourCycle: uses24hourClock ? 'h23' : 'h12',
+    hourCycle: getHourCycle(),
     timeZone,
   }).format(new Date(timestamp));
+}
+
+/**
+ * The month grid is Gregorian in every locale. On iOS, Hermes passes the `calendar` option to
+ * Foundation, which does not know the name "gregory", so the language tag repeats it.
+ */
+function getGregorianLocale(): string {
+  const { languageTag } = getLocales()[0];
+  // A second "-u-" is invalid. Android's regional preferences add one.
+  return languageTag.includes('-u-') ? languageTag : `${languageTag}-u-ca-gregory`;
 }
 
 /** A calendar formats about 40 days per render, and constructing a formatter is the slow part. */
 const dayFormatterCache = new Map<string, Intl.DateTimeFormat>();
 
 function formatDay(day: string, format: keyof typeof DAY_FORMATS): string {
-  const locale = getLocales()[0].languageTag;
+  const locale = getGregorianLocale();
   const cacheKey = `${locale} ${format}`;
   const formatter =
     dayFormatterCache.get(cacheKey) ??
