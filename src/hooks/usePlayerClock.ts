@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AppState, Platform } from 'react-native';
+import { AppState, type AppStateStatus, Platform } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import { pauseSession, tickClock } from '../state/playerControls';
 import { getNextTickMs, isCountingDown } from '../utils/player';
@@ -29,11 +29,12 @@ export function usePlayerClock(): void {
 
   useEffect(() => {
     const handleInterruption = (): void => void store.dispatch(pauseSession());
-    const subscriptions = [
-      AppState.addEventListener('change', (appState) => {
-        if (appState !== 'active') handleInterruption();
-      }),
-    ];
+    function handleAppState(appState: AppStateStatus): void {
+      if (appState === 'background' || appState === 'inactive') handleInterruption();
+    }
+    // The app can leave the foreground between Start and this mount.
+    handleAppState(AppState.currentState);
+    const subscriptions = [AppState.addEventListener('change', handleAppState)];
     // Android has no `inactive` state; its notification shade emits `blur` instead.
     if (Platform.OS === 'android') {
       subscriptions.push(AppState.addEventListener('blur', handleInterruption));

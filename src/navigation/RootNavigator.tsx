@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
 import { useAccessibilitySettings } from '../context/AccessibilityContext';
 import { useColors } from '../context/ThemeContext';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
@@ -49,6 +50,8 @@ export function RootNavigator(): ReactNode {
           headerShown: false,
           cardStyle: { flex: 1 },
           animation: isReducedMotion ? 'none' : undefined,
+          // By default the back gesture is off whenever the animation is.
+          gestureEnabled: Platform.OS === 'ios',
         }}
       >
         {stage === 'onboarding' && (

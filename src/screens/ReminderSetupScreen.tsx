@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard';
 import { Screen, ScrollContent } from '../components/common/Screen';
 import { OnboardingCard } from '../components/onboarding/OnboardingCard';
 import { ReminderGroup } from '../components/settings/ReminderGroup';
@@ -12,10 +13,12 @@ export function ReminderSetupScreen(): ReactNode {
   return (
     <Screen
       footer={
-        <Button
-          label="Continue"
-          onPress={() => dispatch(changeSettings({ onboardingDone: true }))}
-        />
+        <DoubleTapGuard>
+          <Button
+            label="Continue"
+            onPress={() => dispatch(changeSettings({ onboardingDone: true }))}
+          />
+        </DoubleTapGuard>
       }
     >
       <ScrollContent isCentered>

@@ -4,6 +4,7 @@ import { AppText } from '../components/common/AppText';
 import { Badge, BadgeRow } from '../components/common/Badge';
 import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard';
 import { MoveThumbnail } from '../components/common/MoveThumbnail';
 import { Screen, ScrollContent } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
@@ -31,12 +32,14 @@ export function RoutineDetailScreen({ route }: RootScreenProps<'RoutineDetail'>)
     <Screen
       isFooterRaised
       footer={
-        <Button
-          label="Start"
-          icon="play"
-          disabled={plan.steps.length === 0}
-          onPress={() => startSession(plan)}
-        />
+        <DoubleTapGuard>
+          <Button
+            label="Start"
+            icon="play"
+            disabled={plan.steps.length === 0}
+            onPress={() => startSession(plan)}
+          />
+        </DoubleTapGuard>
       }
     >
       <ScreenHeader />

@@ -13,6 +13,11 @@ export async function openSubscriptionSettings(plan: PurchasablePlan): Promise<v
   );
 }
 
+/** Opens the app's page in system settings, where notifications can be allowed. */
+export async function openAppSettings(): Promise<void> {
+  await Linking.openSettings();
+}
+
 /** From Android 12, the reminder can be an hour late unless "Alarms & reminders" is allowed. */
 export function hasExactAlarmSetting(): boolean {
   return Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;

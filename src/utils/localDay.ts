@@ -7,11 +7,9 @@ import { parseISO } from 'date-fns/parseISO';
 export const MS_PER_DAY = 86_400_000;
 const DAYS_PER_WEEK = 7;
 
-/** Counts calendar days from 1970-01-01 to `day` (YYYY-MM-DD). No time zone is involved. */
+/** Counts calendar days from 1970-01-01 to `day` (YYYY-MM-DD). A date-only string parses as UTC. */
 export function getDayNumber(day: string): number {
-  const year = Number(day.slice(0, 4));
-  const monthIndex = Number(day.slice(5, 7)) - 1;
-  return Date.UTC(year, monthIndex, getDayOfMonth(day)) / MS_PER_DAY;
+  return Date.parse(day) / MS_PER_DAY;
 }
 
 export function getDayOfMonth(day: string): number {

@@ -66,12 +66,11 @@ function ToastCard({
 /** Shows and announces the store's latest message, replacing the previous one. */
 export function ToastHost(): ReactNode {
   const container = useRef<ToastContainer>(null);
-  const latestMessage = useAppSelector((state) => state.toast.latestMessage);
+  const { latestMessage, messageCount } = useAppSelector((state) => state.toast);
   const { isScreenReaderEnabled, isReducedMotion } = useAccessibilitySettings();
   const insets = useSafeAreaInsets();
 
   const showMessage = useEffectEvent((message: ToastMessage) => {
-    container.current?.hideAll();
     container.current?.show(message.text, {
       data: message,
       duration: isScreenReaderEnabled ? SCREEN_READER_DURATION_MS : DURATION_MS[message.tone],
@@ -81,10 +80,12 @@ export function ToastHost(): ReactNode {
 
   useEffect(() => {
     if (latestMessage) showMessage(latestMessage);
-  }, [latestMessage]);
+  }, [latestMessage, messageCount]);
 
   return (
     <ToastContainer
+      // One container per message: the library can drop a new toast while it removes an old one.
+      key={messageCount}
       ref={container}
       placement="top"
       // The library applies the top inset on iOS only.

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useThemeScheme } from '../../context/ThemeContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { hasExactAlarmSetting } from '../../services/systemLinks';
 import {
+  openNotificationSettings,
   requestExactAlarms,
   selectIsReminderActive,
   setReminderOn,
@@ -36,7 +36,7 @@ export function ReminderGroup({ title }: { title?: string }): ReactNode {
           tone="warning"
           title="Open system settings"
           description="The reminder is off because notifications aren't allowed."
-          onPress={() => Linking.openSettings()}
+          onPress={() => dispatch(openNotificationSettings())}
         />
       )}
       <InfoRow

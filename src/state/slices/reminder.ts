@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { REMINDER_NOTIFICATION_ID } from '../../services/reminders';
-import { openExactAlarmSettings } from '../../services/systemLinks';
+import { openAppSettings, openExactAlarmSettings } from '../../services/systemLinks';
 import type { AsyncThunk, RootState } from '../store';
 import { storeSettings } from './settings';
 import { errorReported } from './toast';
@@ -72,6 +72,12 @@ export function setReminderOn(isOn: boolean): AsyncThunk {
 
 export function setReminderTime(reminderTime: string): AsyncThunk {
   return syncReminder(storeSettings({ reminderTime, notificationId: null }));
+}
+
+export function openNotificationSettings(): AsyncThunk {
+  return async (dispatch) => {
+    await openAppSettings().catch(() => dispatch(errorReported("Couldn't open system settings.")));
+  };
 }
 
 /** Android applies the setting to new alarms only, so the reminder is rescheduled on return. */

@@ -11,29 +11,39 @@ export interface ToastMessage {
 
 interface ToastState {
   latestMessage: ToastMessage | null;
+  /** Tells a repeated message from the one before it. */
+  messageCount: number;
   hasReportedUnreadableData: boolean;
 }
 
-const initialState: ToastState = { latestMessage: null, hasReportedUnreadableData: false };
+const initialState: ToastState = {
+  latestMessage: null,
+  messageCount: 0,
+  hasReportedUnreadableData: false,
+};
+
+function setMessage(state: ToastState, message: ToastMessage): void {
+  state.latestMessage = message;
+  state.messageCount += 1;
+}
 
 const slice = createSlice({
   name: 'toast',
   initialState,
   reducers: {
     toastRequested(state, action: PayloadAction<ToastMessage>) {
-      // A copy, so that requesting the same message again shows it again.
-      state.latestMessage = { ...action.payload };
+      setMessage(state, action.payload);
     },
     errorReported(state, action: PayloadAction<string>) {
-      state.latestMessage = { tone: 'error', text: action.payload };
+      setMessage(state, { tone: 'error', text: action.payload });
     },
     unreadableDataFound(state) {
       if (state.hasReportedUnreadableData) return;
       state.hasReportedUnreadableData = true;
-      state.latestMessage = {
+      setMessage(state, {
         tone: 'error',
         text: "Some saved data couldn't be read. It stays on this phone, and the rest is here.",
-      };
+      });
     },
   },
 });
