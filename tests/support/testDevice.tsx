@@ -1,7 +1,11 @@
 import { TextInput } from 'react-native';
 import { createFakeBilling } from '../../dev/fakeBilling';
 import { createFakeReminders } from '../../dev/fakeReminders';
-import { interceptStorage, type StorageInterceptor } from '../../dev/interceptStorage';
+import {
+  failMatchingCalls,
+  interceptStorage,
+  type StorageInterceptor,
+} from '../../dev/interceptStorage';
 import { buildStorageEntries, type UserData } from '../../dev/sampleData';
 import { deviceClock } from '../../src/services/clock';
 import { SESSIONS_KEY_PREFIX } from '../../src/services/storage/recordTypes';
@@ -9,9 +13,14 @@ import type { TimePickerProps } from '../../src/services/timePicker';
 import type { Session } from '../../src/types/session';
 import { createMemoryStorage } from './memoryStorage';
 
-function TestTimePicker({ time, accessibilityLabel, onTimeChange }: TimePickerProps) {
+function TestTimePicker({ time, accessibilityLabel, colorScheme, onTimeChange }: TimePickerProps) {
   return (
-    <TextInput accessibilityLabel={accessibilityLabel} value={time} onChangeText={onTimeChange} />
+    <TextInput
+      accessibilityLabel={accessibilityLabel}
+      value={time}
+      onChangeText={onTimeChange}
+      style={{ color: colorScheme === 'dark' ? 'white' : 'black' }}
+    />
   );
 }
 
@@ -56,3 +65,7 @@ export function createTestDevice(userData: UserData | null = {}) {
 }
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
+
+export function failStorageWrites(device: TestDevice) {
+  device.interceptStorageCall = failMatchingCalls(({ isWrite }) => isWrite);
+}
