@@ -11,6 +11,10 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function getHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
 /** Waits afterwards for the transition and the double-tap guard. */
 export async function pressButton(page: Page, name: string | RegExp) {
   await getButton(page, name).first().click();
