@@ -21,7 +21,7 @@ import {
   listConfirmationTitles,
   queryButton,
 } from '../support/screenQueries';
-import { openRoutineDetail, runShortSession } from '../support/userFlows';
+import { openHome, openRoutineDetail, runShortSession } from '../support/userFlows';
 
 describe('timer', () => {
   test('one tap on Start opens a 3 s Get ready view of the first move', async () => {
