@@ -10,6 +10,7 @@ import { MovePicker } from '../components/builder/MovePicker';
 import { NameField } from '../components/builder/NameField';
 import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { StatusMessage } from '../components/common/StatusMessage';
@@ -81,9 +82,12 @@ export function BuilderScreen({ navigation, route }: RootScreenProps<'Builder'>)
       <Screen
         isFooterRaised
         footer={
-          <TotalBar label="Total" steps={draft.steps}>
-            <Button isExpanded label="Save" onPress={submitDraft} />
-          </TotalBar>
+          // The key restarts the guard when the picker closes, since its Done button lies over Save.
+          <DoubleTapGuard key={String(isPickerOpen)}>
+            <TotalBar label="Total" steps={draft.steps}>
+              <Button isExpanded label="Save" onPress={submitDraft} />
+            </TotalBar>
+          </DoubleTapGuard>
         }
       >
         <ScreenHeader title={route.params ? 'Edit routine' : 'New routine'} />

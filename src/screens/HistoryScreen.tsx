@@ -1,4 +1,5 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
@@ -52,6 +53,8 @@ function SessionList(): ReactNode {
   const sessions = useAppSelector(selectSessions);
   const today = useAppSelector(selectToday);
   const [earlierMonth, setEarlierMonth] = useState<string | null>(null);
+  // Leaving History returns it to the current month, so the next visit shows the newest sessions.
+  useFocusEffect(useCallback(() => () => setEarlierMonth(null), []));
   const listedSessions = useMemo(
     () =>
       earlierMonth

@@ -40,5 +40,6 @@ export function sortNewestFirst(sessions: Session[]): Session[] {
 /** Lists all sessions, newest first. */
 export function flattenMonths(sessionsByMonth: SessionsByMonth): Session[] {
   const months = Object.keys(sessionsByMonth).sort().reverse();
-  return months.flatMap((month) => sessionsByMonth[month] ?? []);
+  // concat copies whole arrays, which is many times faster than flatMap on a long history.
+  return new Array<Session>().concat(...months.map((month) => sessionsByMonth[month] ?? []));
 }

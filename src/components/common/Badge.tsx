@@ -9,6 +9,8 @@ import { Icon, type IconName } from './Icon';
 
 interface BadgeProps {
   label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
   icon?: IconName;
   preset?: TextPreset;
   color?: ColorToken;
@@ -17,13 +19,18 @@ interface BadgeProps {
 
 export function Badge({
   label,
+  accessibilityLabel = label,
   icon,
   preset = 'label',
   color = 'onSurface',
   background = 'surface',
 }: BadgeProps): ReactNode {
   return (
-    <View style={[styles.badge, { backgroundColor: useColors()[background] }]}>
+    <View
+      accessible
+      accessibilityLabel={accessibilityLabel}
+      style={[styles.badge, { backgroundColor: useColors()[background] }]}
+    >
       {icon && <Icon name={icon} color={color} size={16} />}
       <AppText preset={preset} color={color} style={styles.label}>
         {label}

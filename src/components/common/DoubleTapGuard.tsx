@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../constants/layout';
 
@@ -6,10 +7,15 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../../constants/layout';
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode {
   const [isEnabled, setIsEnabled] = useState(false);
 
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      const timeoutId = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
+      return () => {
+        clearTimeout(timeoutId);
+        setIsEnabled(false);
+      };
+    }, []),
+  );
 
   return <View style={!isEnabled && styles.disabled}>{children}</View>;
 }
