@@ -8,3 +8,5 @@ export const TRANSITION_MS = 220;
 export const THUMBNAIL_SIZE = 52;
 /** A second tap within this interval is treated as accidental. */
 export const DOUBLE_TAP_INTERVAL_MS = 300;
+/** Wider windows, such as an unfolded phone, center the content. */
+export const MAX_CONTENT_WIDTH = 520;

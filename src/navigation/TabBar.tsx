@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
-import { SPACING } from '../constants/layout';
+import { MAX_CONTENT_WIDTH, SPACING } from '../constants/layout';
 import { useColors } from '../context/ThemeContext';
 import type { TabParamList } from '../types/navigation';
 
@@ -50,6 +50,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  bar: { flexDirection: 'row', justifyContent: 'center', borderTopWidth: StyleSheet.hairlineWidth },
+  tab: {
+    flex: 1,
+    maxWidth: MAX_CONTENT_WIDTH / 4,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
 });

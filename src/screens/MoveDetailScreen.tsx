@@ -10,11 +10,13 @@ import { ScreenHeader } from '../components/common/ScreenHeader';
 import { MoveInstructions } from '../components/library/MoveInstructions';
 import { RADIUS, SPACING } from '../constants/layout';
 import { getMove } from '../data/catalog';
+import { useContentWidth } from '../hooks/useContentWidth';
 import type { RootScreenProps } from '../types/navigation';
 import { capitalizeText } from '../utils/format';
 
 export function MoveDetailScreen({ route }: RootScreenProps<'MoveDetail'>): ReactNode {
-  const { width, height } = useWindowDimensions();
+  const width = useContentWidth();
+  const { height } = useWindowDimensions();
   const artSize = Math.round(Math.min(width * 0.72, height * 0.36));
   const move = getMove(route.params.moveId);
   const details = [`${move.defaultSeconds} s`, capitalizeText(move.position)];

@@ -1,17 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
-import {
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, View } from 'react-native';
 import { Button } from '../components/common/Button';
 import { Screen, ScrollContent } from '../components/common/Screen';
 import { OnboardingCard, type OnboardingContent } from '../components/onboarding/OnboardingCard';
 import { PageDots } from '../components/onboarding/PageDots';
 import { useAccessibilitySettings } from '../context/AccessibilityContext';
+import { useContentWidth } from '../hooks/useContentWidth';
 import type { RootScreenProps } from '../types/navigation';
 
 const PAGES: OnboardingContent[] = [
@@ -36,7 +31,7 @@ const PAGES: OnboardingContent[] = [
 ];
 
 export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>): ReactNode {
-  const { width } = useWindowDimensions();
+  const width = useContentWidth();
   const { isReducedMotion } = useAccessibilitySettings();
   const isFocused = useIsFocused();
   const pager = useRef<ScrollView>(null);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorToken } from '../../constants/colors';
-import { SCREEN_MARGIN, SPACING } from '../../constants/layout';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '../../constants/layout';
 import { useColors } from '../../context/ThemeContext';
 
 interface ScreenProps {
@@ -32,11 +32,11 @@ export function Screen({
   ];
   return (
     <View style={[styles.screen, { backgroundColor: colors[background], paddingTop: insets.top }]}>
-      {children}
+      <View style={[styles.screen, styles.column]}>{children}</View>
       <View
         style={[isFooterRaised && raisedStyle, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}
       >
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
       </View>
     </View>
   );
@@ -59,6 +59,7 @@ export function ScrollContent({ children, isCentered, style }: ScrollContentProp
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  column: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   raised: { borderTopWidth: StyleSheet.hairlineWidth },
   footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md },
   content: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_MARGIN, paddingTop: SPACING.sm },

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastContainer from 'react-native-toast-notifications';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING, TRANSITION_MS } from '../../constants/layout';
 import { useAccessibilitySettings } from '../../context/AccessibilityContext';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { restoreSession } from '../../state/slices/history';
 import type { ToastMessage } from '../../state/slices/toast';
@@ -34,9 +35,10 @@ function ToastCard({
   onDismiss: () => void;
 }): ReactNode {
   const { tone, text, deletedSession } = message;
+  const width = useContentWidth() - 2 * SCREEN_MARGIN;
   const dispatch = useAppDispatch();
   return (
-    <Card background="inverseSurface" style={styles.card}>
+    <Card background="inverseSurface" style={[styles.card, { width }]}>
       <Icon name={ICONS[tone]} color={tone === 'success' ? 'inversePrimary' : 'onInverseSurface'} />
       <AppText role="alert" preset="label" color="onInverseSurface" style={styles.text}>
         {text}
@@ -100,10 +102,9 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   card: {
-    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: SCREEN_MARGIN,
+
     paddingStart: SPACING.lg,
   },
   text: { flex: 1, marginStart: SPACING.md, paddingVertical: SPACING.lg },

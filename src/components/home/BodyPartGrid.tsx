@@ -1,9 +1,10 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/layout';
 import { getMove } from '../../data/catalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { BODY_PARTS, type BodyPart } from '../../types/move';
 import { capitalizeText } from '../../utils/format';
@@ -24,7 +25,7 @@ const MOVE_ID_BY_BODY_PART: Record<BodyPart, string> = {
 
 export function BodyPartGrid(): ReactNode {
   const navigation = useAppNavigation();
-  const { width } = useWindowDimensions();
+  const width = useContentWidth();
   const columnCount = useIsLargeText() ? 2 : 4;
   const tileSize = Math.floor((width - 2 * SCREEN_MARGIN + SPACING.sm) / columnCount) - SPACING.sm;
 

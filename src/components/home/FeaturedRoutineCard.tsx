@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStartSession } from '../../hooks/useStartSession';
 import type { Routine } from '../../types/routine';
@@ -17,7 +18,7 @@ import { Touchable } from '../common/Touchable';
 export function FeaturedRoutineCard({ routine }: { routine: Routine }): ReactNode {
   const navigation = useAppNavigation();
   const startSession = useStartSession();
-  const { width } = useWindowDimensions();
+  const width = useContentWidth();
   const isLargeText = useIsLargeText();
   const coverMove = getCoverMove(routine);
   const summary = describeSteps(routine.steps);

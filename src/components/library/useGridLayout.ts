@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { SCREEN_MARGIN, SPACING } from '../../constants/layout';
 import { MAX_FONT_SCALE, TEXT_PRESETS } from '../../constants/typography';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 export const GRID_GAP = SPACING.md;
@@ -16,7 +17,8 @@ interface GridLayout {
 }
 
 export function useGridLayout(): GridLayout {
-  const { width, fontScale } = useWindowDimensions();
+  const width = useContentWidth();
+  const { fontScale } = useWindowDimensions();
   const columnCount = useIsLargeText() ? 1 : 2;
   const cardWidth = (width - 2 * SCREEN_MARGIN + GRID_GAP) / columnCount - GRID_GAP;
   const captionHeight = CAPTION_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) + SPACING.sm;

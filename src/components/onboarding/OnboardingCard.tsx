@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ColorToken } from '../../constants/colors';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { getMove } from '../../data/catalog';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { AnimatedPoseArt } from '../art/AnimatedPoseArt';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -30,7 +31,8 @@ export function OnboardingCard({
   artHeightRatio,
   isPlaying,
 }: OnboardingCardProps): ReactNode {
-  const { width, height } = useWindowDimensions();
+  const width = useContentWidth();
+  const { height } = useWindowDimensions();
   const size = Math.round(Math.min(width * 0.8, height * artHeightRatio));
   const move = getMove(moveId);
 

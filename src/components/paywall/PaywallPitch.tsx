@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { getMove } from '../../data/catalog';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { COVER_MOVE_IDS } from '../../utils/routineArt';
@@ -20,7 +21,8 @@ const CONTENT_HEIGHT = { short: 590, regular: 700 };
 const MIN_ART_SIZE = 64;
 
 export function PaywallPitch(): ReactNode {
-  const { width, height } = useWindowDimensions();
+  const width = useContentWidth();
+  const { height } = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
   const separator = useIsLargeText() ? ' ' : '\n';
   const freeHeight = height - CONTENT_HEIGHT[isShortWindow ? 'short' : 'regular'];
