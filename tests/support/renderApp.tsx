@@ -60,7 +60,6 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date(`${TODAY}T14:00:00`) });
   jest.clearAllMocks();
   listenersByEvent.clear();
-  AppState.currentState = 'active';
   systemColorScheme = 'light';
   setCalendarSettings({ uses24hourClock: false, firstWeekday: 1 });
   jest.mocked(useColorScheme).mockImplementation(useSystemColorScheme);
@@ -102,6 +101,7 @@ export async function advanceTime(durationMs: number) {
 }
 
 export async function launchApp(device = createTestDevice(), onCommit = () => undefined) {
+  AppState.currentState = 'active';
   render(
     <Profiler id="app" onRender={onCommit}>
       <App services={device} />
