@@ -10,6 +10,7 @@ import { createDevicePlayerFeedback } from './src/services/devicePlayerFeedback'
 import { nativeDialogs } from './src/services/dialogs';
 import { setNativeAppearance } from './src/services/nativeAppearance';
 import { createNotificationReminders } from './src/services/notificationReminders';
+import { announceText } from './src/services/screenReader';
 import { createStoreBilling } from './src/services/storeBilling';
 
 const services: AppServices = {
@@ -19,6 +20,7 @@ const services: AppServices = {
   clock: deviceClock,
   playerFeedback: createDevicePlayerFeedback(),
   dialogs: nativeDialogs,
+  announceText,
   setNativeAppearance,
   TimePicker: NativeTimePicker,
 };

@@ -1,11 +1,10 @@
-const path = require('node:path');
 const { expo } = require('../app.json');
 
-// Config plugins affect native builds only, and their paths are relative to the repository root.
-const { plugins, android, ...sharedConfig } = expo;
+// These fields affect native builds only, and their paths are relative to the repository root.
+const { plugins, android, icon, ...sharedConfig } = expo;
 
 module.exports = {
   ...sharedConfig,
-  icon: path.posix.join('..', expo.icon),
+
   platforms: [...expo.platforms, 'web'],
 };

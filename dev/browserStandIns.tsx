@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { COLORS_BY_SCHEME } from '../src/constants/colors';
 import { FONT_FAMILY } from '../src/constants/typography';
 import type { AppServices } from '../src/services/appServices';
@@ -43,6 +44,7 @@ export const BROWSER_STAND_INS = {
   dialogs: {
     requestConfirmation: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
   },
+  announceText: AccessibilityInfo.announceForAccessibility,
   setNativeAppearance: (appearance) => {
     document.documentElement.style.colorScheme =
       appearance === 'system' ? 'light dark' : appearance;

@@ -8,6 +8,7 @@ import { nativeDialogs } from '../src/services/dialogs';
 import { setNativeAppearance } from '../src/services/nativeAppearance';
 import { createNotificationReminders } from '../src/services/notificationReminders';
 import type { Reminders } from '../src/services/reminders';
+import { announceText } from '../src/services/screenReader';
 import { PURCHASABLE_PLANS } from '../src/types/entitlement';
 import { BROWSER_STAND_INS } from './browserStandIns';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
@@ -47,12 +48,12 @@ async function createBilling({ billingMode = 'succeed' }: Scenario): Promise<Fak
   return billing;
 }
 
-function createReminders({ promptAnswer }: Scenario): Reminders {
-  if (!IS_BROWSER && !promptAnswer) return createNotificationReminders();
+function createReminders({ promptResult }: Scenario): Reminders {
+  if (!IS_BROWSER && !promptResult) return createNotificationReminders();
   const reminders = createFakeReminders();
-  reminders.promptAnswer = promptAnswer ?? 'granted';
+  reminders.promptResult = promptResult ?? 'granted';
   // The fake has no memory of an earlier prompt, and a reload must not look like a revocation.
-  if (!promptAnswer) reminders.permissionStatus = 'granted';
+  if (!promptResult) reminders.permissionStatus = 'granted';
   return reminders;
 }
 
@@ -66,6 +67,7 @@ export async function createDevServices(scenarioName: string | null): Promise<Ap
     clock: deviceClock,
     playerFeedback: createDevicePlayerFeedback(),
     dialogs: nativeDialogs,
+    announceText,
     setNativeAppearance,
     TimePicker: NativeTimePicker,
     ...(IS_BROWSER && BROWSER_STAND_INS),

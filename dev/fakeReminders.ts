@@ -7,7 +7,7 @@ import {
 export interface FakeReminders extends Reminders {
   permissionStatus: PermissionStatus;
   /** The user's answer to the permission prompt. */
-  promptAnswer: PermissionStatus;
+  promptResult: PermissionStatus;
   /** HH:mm of the scheduled reminder, if any. */
   scheduledTime: string | null;
   /** Entries are "schedule HH:mm" and "cancel". */
@@ -21,13 +21,13 @@ export function createFakeReminders(): FakeReminders {
 
   const reminders: FakeReminders = {
     permissionStatus: 'undetermined',
-    promptAnswer: 'granted',
+    promptResult: 'granted',
     scheduledTime: null,
     callLog: [],
     getPermissionStatus: async () => reminders.permissionStatus,
     async requestPermission() {
       if (reminders.permissionStatus === 'undetermined')
-        reminders.permissionStatus = reminders.promptAnswer;
+        reminders.permissionStatus = reminders.promptResult;
       return reminders.permissionStatus;
     },
     async schedule(time) {

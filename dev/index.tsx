@@ -1,10 +1,16 @@
 import { registerRootComponent } from 'expo';
 import { type ReactNode, useEffect, useState } from 'react';
-import { DevSettings, Linking, Platform } from 'react-native';
+import { DevSettings, Linking, LogBox, Platform } from 'react-native';
 import { App } from '../App';
 import type { AppServices } from '../src/services/appServices';
 import { BrowserStyles } from './browserStandIns';
 import { createDevServices, SCENARIO_NAMES } from './createDevServices';
+
+// Known library warnings that would cover the tab bar at every launch on a phone.
+LogBox.ignoreLogs([
+  /^(InteractionManager|SafeAreaView) has been deprecated/,
+  /expo-notifications.*Expo Go/,
+]);
 
 function DevApp(): ReactNode {
   const [services, setServices] = useState<AppServices | null>(null);

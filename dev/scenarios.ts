@@ -18,7 +18,7 @@ export interface Scenario {
   /** Without it, the scenario is a fresh install. */
   buildUserData?: () => UserData;
   billingMode?: BillingMode;
-  promptAnswer?: PermissionStatus;
+  promptResult?: PermissionStatus;
   interceptCall?: StorageInterceptor;
 }
 
@@ -67,7 +67,7 @@ export function buildScenarios(today: string): Record<string, Scenario> {
       buildUserData: () => ({ entitlement: buildEntitlement(8) }),
       billingMode: 'unresponsive',
     },
-    'denied-permission': { promptAnswer: 'denied' },
+    'denied-permission': { promptResult: 'denied' },
     'failing-writes': {
       ...regular,
       interceptCall: failMatchingCalls(({ isWrite }) => isWrite),

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../context/ServicesContext';
-import { applyStoreAnswer, refreshEntitlement } from '../state/slices/access';
+import { applyEntitlementStatus, refreshEntitlement } from '../state/slices/access';
 import { clockRead } from '../state/slices/calendar';
 import { loadHistory } from '../state/slices/history';
 import { syncReminder } from '../state/slices/reminder';
@@ -56,7 +56,7 @@ export function useAppLifecycle(): void {
   }, [dispatch]);
 
   useEffect(
-    () => billing.addEntitlementListener((status) => void dispatch(applyStoreAnswer(status))),
+    () => billing.addEntitlementListener((status) => void dispatch(applyEntitlementStatus(status))),
     [dispatch, billing],
   );
 

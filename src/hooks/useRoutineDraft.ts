@@ -1,7 +1,10 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { keepDraftIfInterrupted, selectInterruptedDraft } from '../state/slices/interruptedDrafts';
+import { selectRoutine } from '../state/slices/routines';
 import type { Routine, RoutineStep } from '../types/routine';
 import { normalizeName, replaceLineBreaks } from '../utils/routineInput';
+import { useAppDispatch, useAppSelector } from './useStore';
 
 /** `key` tells apart two steps with the same move. */
 export interface DraftStep extends RoutineStep {
@@ -30,17 +33,25 @@ function serializeContent({ name, steps }: Routine): string {
   return JSON.stringify([name, steps.map((step) => [step.moveId, step.seconds])]);
 }
 
-export function useRoutineDraft(storedRoutine: Routine | undefined): RoutineDraft {
+/** `routineId` is undefined for a new routine. */
+export function useRoutineDraft(routineId: string | undefined): RoutineDraft {
+  const dispatch = useAppDispatch();
+  const storedRoutine = useAppSelector((state) => selectRoutine(state, routineId ?? null));
+  const interruptedDraft = useAppSelector((state) => selectInterruptedDraft(state, routineId));
   const [original] = useState<Routine>(
     () => storedRoutine ?? { id: nanoid(), name: '', steps: [] },
   );
-  const [name, setName] = useState(original.name);
-  const [steps, setSteps] = useState(() => original.steps.map(createDraftStep));
+  const initialDraft = interruptedDraft ?? original;
+  const [name, setName] = useState(initialDraft.name);
+  const [steps, setSteps] = useState(() => initialDraft.steps.map(createDraftStep));
   const routine = {
     id: original.id,
     name: normalizeName(name),
     steps: steps.map(({ moveId, seconds }) => ({ moveId, seconds })),
   };
+
+  const handleUnmount = useEffectEvent(() => dispatch(keepDraftIfInterrupted(routine, routineId)));
+  useEffect(() => () => handleUnmount(), []);
 
   return {
     name,

@@ -5,7 +5,8 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactNode, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { SCREEN_MARGIN } from '../constants/layout';
 import { useAccessibilitySettings } from '../context/AccessibilityContext';
 import { useColors } from '../context/ThemeContext';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
@@ -46,9 +47,18 @@ export function RootNavigator(): ReactNode {
       onReady={() => setIsNavigationReady(true)}
     >
       <Stack.Navigator
+        // VoiceOver's escape gesture goes back.
+        screenLayout={({ children }) => (
+          <View
+            style={styles.fill}
+            onAccessibilityEscape={() => navigation.canGoBack() && navigation.goBack()}
+          >
+            {children}
+          </View>
+        )}
         screenOptions={{
           headerShown: false,
-          cardStyle: { flex: 1 },
+          cardStyle: styles.fill,
           animation: isReducedMotion ? 'none' : undefined,
           // By default the back gesture is off whenever the animation is.
           gestureEnabled: Platform.OS === 'ios',
@@ -75,7 +85,12 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="MyRoutines" component={MyRoutinesScreen} />
             <Stack.Screen name="RoutineDetail" component={RoutineDetailScreen} />
             <Stack.Screen name="MoveDetail" component={MoveDetailScreen} />
-            <Stack.Screen name="Builder" component={BuilderScreen} />
+            <Stack.Screen
+              name="Builder"
+              component={BuilderScreen}
+              // Keeps the back gesture off the drag handles.
+              options={{ gestureResponseDistance: SCREEN_MARGIN }}
+            />
             <Stack.Screen name="Player" component={PlayerScreen} />
             <Stack.Screen name="SessionComplete" component={SessionCompleteScreen} />
           </>
@@ -85,3 +100,7 @@ export function RootNavigator(): ReactNode {
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

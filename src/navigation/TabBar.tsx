@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
@@ -35,7 +35,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-selected={isSelected}
             accessibilityLabel={name}
-            onPress={() => navigation.navigate(name, params)}
+            // iOS has no trait for the tab role.
+            accessibilityHint={
+              Platform.OS === 'ios' ? `Tab ${index + 1} of ${state.routes.length}` : undefined
+            }
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+              navigation.navigate(name, params);
+            }}
             style={styles.tab}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={24} />

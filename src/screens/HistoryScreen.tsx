@@ -14,6 +14,7 @@ import { useColors } from '../context/ThemeContext';
 import { getBuiltInRoutine } from '../data/catalog';
 import { useStartSession } from '../hooks/useStartSession';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { useTabScrollRef } from '../hooks/useTabScrollRef';
 import { selectToday } from '../state/slices/calendar';
 import { loadHistory, selectSessions } from '../state/slices/history';
 import { getMonth } from '../utils/localDay';
@@ -49,6 +50,7 @@ function EmptyHistory(): ReactNode {
 function SessionList(): ReactNode {
   const dispatch = useAppDispatch();
   const colors = useColors();
+  const listRef = useTabScrollRef<FlatList>();
   const status = useAppSelector((state) => state.history.status);
   const sessions = useAppSelector(selectSessions);
   const today = useAppSelector(selectToday);
@@ -65,6 +67,7 @@ function SessionList(): ReactNode {
 
   return (
     <FlatList
+      ref={listRef}
       testID="session-list"
       data={listedSessions}
       initialNumToRender={6}

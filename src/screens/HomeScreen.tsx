@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Screen, ScrollContent } from '../components/common/Screen';
 import { SectionHeading } from '../components/common/SectionHeading';
@@ -13,6 +14,7 @@ import { StreakCard } from '../components/streak/StreakCard';
 import { useServices } from '../context/ServicesContext';
 import { BUILT_IN_ROUTINES, getBuiltInRoutine } from '../data/catalog';
 import { useAppSelector } from '../hooks/useStore';
+import { useTabScrollRef } from '../hooks/useTabScrollRef';
 import { selectToday } from '../state/slices/calendar';
 import { getFeaturedRoutineId } from '../utils/routine';
 
@@ -23,13 +25,14 @@ function getGreeting(hour: number): string {
 
 export function HomeScreen(): ReactNode {
   const { clock } = useServices();
+  const scrollRef = useTabScrollRef<ScrollView>();
   const today = useAppSelector(selectToday);
   const hour = useAppSelector((state) => state.calendar.hour);
   const featuredRoutine = getBuiltInRoutine(getFeaturedRoutineId(hour));
 
   return (
     <Screen hasTabBar>
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <View>
           <AppText preset="detail" color="onSurfaceVariant">
             {clock.formatDay(today, 'weekdayAndDate')}

@@ -48,7 +48,8 @@ function Player({ player }: { player: PlayerState }): ReactNode {
     });
     if (isConfirmed) await dispatch(endSession());
   });
-  usePreventRemove(!isOver, confirmEnd);
+  // Always on, because turning it off would render the navigator twice before the summary appears.
+  usePreventRemove(true, ({ data }) => (isOver ? navigation.dispatch(data.action) : confirmEnd()));
 
   useEffect(() => {
     if (!isOver) return;

@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 import appConfig from '../../app.json';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
@@ -16,6 +17,7 @@ import { useServices } from '../context/ServicesContext';
 import { type DocumentId, DOCUMENTS } from '../data/documents';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppDispatch } from '../hooks/useStore';
+import { useTabScrollRef } from '../hooks/useTabScrollRef';
 import { eraseAllData } from '../state/eraseAllData';
 
 const DOCUMENT_ROWS: { documentId: DocumentId; icon: IconName }[] = [
@@ -28,6 +30,7 @@ export function SettingsScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { dialogs } = useServices();
+  const scrollRef = useTabScrollRef<ScrollView>();
   const isLocked = useRoute().name === 'LockedSettings';
 
   async function confirmErase(): Promise<void> {
@@ -43,7 +46,7 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <Screen hasTabBar={!isLocked}>
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <AppText role="heading" preset="display">
           Settings
         </AppText>

@@ -16,6 +16,7 @@ export interface AppServices {
   clock: Clock;
   playerFeedback: PlayerFeedback;
   dialogs: Dialogs;
+  announceText: (text: string) => void;
   setNativeAppearance: (appearance: Appearance) => void;
   TimePicker: ComponentType<TimePickerProps>;
 }

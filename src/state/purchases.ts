@@ -2,7 +2,7 @@ import pTimeout from 'p-timeout';
 import type { PlanOffer } from '../services/billing';
 import { openSubscriptionSettings } from '../services/systemLinks';
 import type { PurchasablePlan } from '../types/entitlement';
-import { applyStoreAnswer, createRequestId } from './slices/access';
+import { applyEntitlementStatus, createRequestId } from './slices/access';
 import { errorReported, type ToastMessage, toastRequested } from './slices/toast';
 import type { AsyncThunk } from './store';
 
@@ -27,7 +27,7 @@ export function purchasePlan(plan: PurchasablePlan): AsyncThunk<{ isPending: boo
   return async (dispatch, _getState, { billing }) => {
     const request = billing.purchase(plan).then(async (result) => {
       dispatch(toastRequested(TOASTS[result.status]));
-      if (result.status === 'purchased') await dispatch(applyStoreAnswer(result.entitlement));
+      if (result.status === 'purchased') await dispatch(applyEntitlementStatus(result.entitlement));
       return { isPending: result.status === 'pending' };
     });
     try {
@@ -44,7 +44,7 @@ export function restorePurchases(): AsyncThunk {
     const requestId = dispatch(createRequestId());
     const request = billing.restore().then((status) => {
       // Signing in can reveal a purchase that later requests missed, so a found one always applies.
-      void dispatch(applyStoreAnswer(status, status.active ? undefined : requestId));
+      void dispatch(applyEntitlementStatus(status, status.active ? undefined : requestId));
       const isGranted = getState().access.status === 'granted';
       dispatch(toastRequested(isGranted ? TOASTS.restored : TOASTS.nothingToRestore));
     });

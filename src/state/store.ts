@@ -12,6 +12,7 @@ import { createRepository, type Repository } from '../services/storage/repositor
 import { accessReducer } from './slices/access';
 import { calendarReducer } from './slices/calendar';
 import { historyReducer } from './slices/history';
+import { interruptedDraftsReducer } from './slices/interruptedDrafts';
 import { launchReducer } from './slices/launch';
 import { playerReducer } from './slices/player';
 import { reminderReducer } from './slices/reminder';
@@ -24,6 +25,7 @@ const rootReducer = combineReducers({
   access: accessReducer,
   calendar: calendarReducer,
   history: historyReducer,
+  interruptedDrafts: interruptedDraftsReducer,
   launch: launchReducer,
   player: playerReducer,
   reminder: reminderReducer,

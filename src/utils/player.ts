@@ -26,6 +26,7 @@ export function getPhaseDurationMs(player: PlayerState): number {
   return getCurrentMove(player).floor ? FLOOR_READY_DURATION_MS : READY_DURATION_MS;
 }
 
+/** `status` differs from `phase` only while the session is paused, finished or ended. */
 export function isCountingDown(player: PlayerState): boolean {
   return player.status === player.phase;
 }

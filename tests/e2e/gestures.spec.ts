@@ -47,6 +47,21 @@ test('dragging the last move of the Builder to the top changes the saved order',
   ]);
 });
 
+test('a drag that changes nothing, then a tap on a handle, leaves the rows usable', async ({
+  page,
+}) => {
+  await openApp(page, 'regular');
+  await pressButton(page, /^After lunch/);
+  await pressButton(page, 'Edit');
+  const handles = page.getByTestId('drag-handle');
+  await dragElement(handles.nth(1), { deltaY: 20 });
+  await page.waitForTimeout(1000);
+  await handles.first().click({ delay: 150 });
+
+  await pressButton(page, 'Move down: Wrist flexor stretch');
+  await expect(page.getByText('2. Wrist flexor stretch')).toBeVisible();
+});
+
 test.describe('swiping a session in History', () => {
   const getRow = (page: Page) => page.getByLabel(/^Evening, .*7 of 7 moves$/);
 

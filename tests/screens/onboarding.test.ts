@@ -59,7 +59,7 @@ describe('the reminder step', () => {
   });
 
   test('saves the reminder as off, with a note, when permission is denied', async () => {
-    device.reminders.promptAnswer = 'denied';
+    device.reminders.promptResult = 'denied';
     await pressAndSettle('Daily reminder', 'switch');
 
     expect(getSwitch('Daily reminder')).not.toBeChecked();

@@ -29,7 +29,7 @@ async function pressAfter(openedScreen: Promise<unknown>, ...buttonNames) {
 export const SCREEN_STATES = {
   Onboarding: openOnboarding,
   'the reminder step with denied permission': async () => {
-    (await openOnboarding()).reminders.promptAnswer = 'denied';
+    (await openOnboarding()).reminders.promptResult = 'denied';
     await advanceToReminderStep();
     await pressAndSettle('Daily reminder', 'switch');
   },

@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 import { createFakeBilling } from '../../dev/fakeBilling';
 import { createFakeReminders } from '../../dev/fakeReminders';
 import {
@@ -50,6 +50,8 @@ export function createTestDevice(userData: UserData | null = {}) {
       stopSpeech: jest.fn().mockResolvedValue(undefined),
     },
     dialogs: { requestConfirmation: jest.fn().mockResolvedValue(true) },
+    // The Player announces directly, so one mock records every announcement in order.
+    announceText: (text: string) => AccessibilityInfo.announceForAccessibility(text),
     setNativeAppearance: jest.fn(),
     TimePicker: TestTimePicker,
 

@@ -22,6 +22,13 @@ const TrackPath = memo(function TrackPath({ track, progress, colors }: TrackPath
   return <AnimatedPath {...getPaintProps(track.paint, colors)} animatedProps={animatedProps} />;
 });
 
+const StaticTrackPath = memo(function StaticTrackPath({
+  track,
+  colors,
+}: Omit<TrackPathProps, 'progress'>): ReactNode {
+  return <Path {...getPaintProps(track.paint, colors)} {...getPathGeometry(track, 0)} />;
+});
+
 interface AnimatedPathsProps {
   animation: ArtAnimation;
   isPlaying: boolean;
@@ -35,7 +42,7 @@ export function AnimatedPaths({ animation, isPlaying, isMirrored }: AnimatedPath
     track.isAnimated ? (
       <TrackPath key={index} track={track} progress={progress} colors={colors} />
     ) : (
-      <Path key={index} {...getPaintProps(track.paint, colors)} {...getPathGeometry(track, 0)} />
+      <StaticTrackPath key={index} track={track} colors={colors} />
     ),
   );
 }

@@ -13,6 +13,9 @@ import { scheduleOnUI } from 'react-native-worklets';
 import type { ArtAnimation } from '../../utils/art/artCache';
 import { getProgress } from '../../utils/art/timeline';
 
+/** react-native-svg repaints the whole picture on each change, so slow motion gets 30 frames a second. */
+const FRAME_MS = 1000 / 30;
+
 /** Returns the progress of `animation`, which advances on the UI thread while `isPlaying`. */
 export function useArtProgress(
   { timeline, stillMs }: ArtAnimation,
@@ -48,5 +51,7 @@ export function useArtProgress(
     return () => cancelAnimation(elapsedMs);
   }, [elapsedMs, isMirrored, isPlaying, timeline]);
 
-  return useDerivedValue(() => getProgress(timeline, elapsedMs.get()));
+  return useDerivedValue(() =>
+    getProgress(timeline, Math.round(elapsedMs.get() / FRAME_MS) * FRAME_MS),
+  );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
+import { useServices } from '../../context/ServicesContext';
 import { findMove } from '../../data/catalog';
 import type { DraftStep, RoutineDraft } from '../../hooks/useRoutineDraft';
 import { AppText } from '../common/AppText';
@@ -16,6 +17,7 @@ interface DraftStepRowProps {
   isDragging: boolean;
   onDragStart: () => void;
   onRemove: (key: string) => void;
+  onFocusChange: (isFocused: boolean) => void;
 }
 
 export function DraftStepRow({
@@ -24,14 +26,16 @@ export function DraftStepRow({
   isDragging,
   onDragStart,
   onRemove,
+  onFocusChange,
 }: DraftStepRowProps): ReactNode {
+  const { announceText } = useServices();
   const move = findMove(step.moveId);
   const moveName = move?.name ?? UNKNOWN_MOVE_NAME;
   const index = draft.steps.findIndex(({ key }) => key === step.key);
 
   function moveToIndex(toIndex: number): void {
     draft.moveStep(index, toIndex);
-    AccessibilityInfo.announceForAccessibility(`${moveName} is now move ${toIndex + 1}`);
+    announceText(`${moveName} is now move ${toIndex + 1}`);
   }
 
   return (
@@ -56,6 +60,7 @@ export function DraftStepRow({
         <SecondsStepper
           moveName={moveName}
           seconds={step.seconds}
+          onFocusChange={onFocusChange}
           onSecondsChange={(seconds) => draft.setSeconds(step.key, seconds)}
         />
         <View style={styles.row}>
@@ -80,7 +85,7 @@ export function DraftStepRow({
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  card: { marginBottom: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   handle: {
     width: MIN_TOUCH_SIZE,
@@ -94,7 +99,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginStart: MIN_TOUCH_SIZE,
-    marginTop: SPACING.xs,
+    marginStart: SPACING.md,
+    marginTop: SPACING.sm,
   },
 });

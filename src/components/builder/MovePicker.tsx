@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { AccessibilityInfo, Modal } from 'react-native';
+import { Modal } from 'react-native';
 import { MAX_ROUTINE_STEPS } from '../../constants/limits';
 import { useAccessibilitySettings } from '../../context/AccessibilityContext';
+import { useServices } from '../../context/ServicesContext';
 import type { RoutineDraft } from '../../hooks/useRoutineDraft';
 import type { Move } from '../../types/move';
 import { EMPTY_FILTER, filterMoves } from '../../utils/focusSession';
@@ -23,6 +24,7 @@ interface PickerContentProps {
 }
 
 function PickerContent({ draft, onClose }: PickerContentProps): ReactNode {
+  const { announceText } = useServices();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [hasRefusedMove, setHasRefusedMove] = useState(false);
   const isFull = draft.steps.length >= MAX_ROUTINE_STEPS;
@@ -30,7 +32,7 @@ function PickerContent({ draft, onClose }: PickerContentProps): ReactNode {
   function addMove(move: Move): void {
     setHasRefusedMove(isFull);
     if (!isFull) draft.addStep({ moveId: move.id, seconds: move.defaultSeconds });
-    AccessibilityInfo.announceForAccessibility(isFull ? STEP_LIMIT_MESSAGE : `${move.name} added`);
+    announceText(isFull ? STEP_LIMIT_MESSAGE : `${move.name} added`);
   }
 
   function renderMove(move: Move): ReactElement {

@@ -9,7 +9,7 @@ import { clampSeconds, parseSeconds } from '../../utils/routineInput';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 
-const INPUT_WIDTH = 34;
+const TEXT_WIDTH = 34;
 
 interface SecondsStepperProps {
   moveName: string;
@@ -30,7 +30,7 @@ function StepButton({
     <IconButton
       icon={direction > 0 ? 'add' : 'remove'}
       color="primary"
-      size={40}
+
       accessibilityLabel={`${direction > 0 ? 'Lengthen' : 'Shorten'} ${moveName}`}
       aria-valuetext={`${seconds} seconds`}
       isRepeatable
@@ -45,9 +45,10 @@ export function SecondsStepper({
   moveName,
   seconds,
   onSecondsChange,
-}: SecondsStepperProps): ReactNode {
+  onFocusChange,
+}: SecondsStepperProps & { onFocusChange: (isFocused: boolean) => void }): ReactNode {
   const colors = useColors();
-  const inputWidth = INPUT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const inputWidth = TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [edit, setEdit] = useState<{ text: string; previousSeconds: number } | null>(null);
 
   // The draft follows each keystroke, because Save can be tapped while the field keeps its focus.
@@ -55,6 +56,11 @@ export function SecondsStepper({
     const previousSeconds = edit?.previousSeconds ?? seconds;
     setEdit({ text, previousSeconds });
     onSecondsChange(parseSeconds(text) ?? previousSeconds);
+  }
+
+  function handleBlur(): void {
+    setEdit(null);
+    onFocusChange(false);
   }
 
   function handleStep(nextSeconds: number): void {
@@ -70,16 +76,17 @@ export function SecondsStepper({
         accessibilityLabel={`Seconds for ${moveName}`}
         value={edit?.text ?? String(seconds)}
         onChangeText={handleChangeText}
-        onBlur={() => setEdit(null)}
+        onFocus={() => onFocusChange(true)}
+        onBlur={handleBlur}
         keyboardType="number-pad"
         returnKeyType="done"
         selectTextOnFocus
-        hitSlop={(MIN_TOUCH_SIZE - INPUT_WIDTH) / 2}
+
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, { width: inputWidth, color: colors.onSurface }]}
       />
       <AppText aria-hidden preset="detail" color="onSurfaceVariant">
-        s
+        sec
       </AppText>
       <StepButton {...buttonProps} direction={1} />
     </View>
@@ -89,7 +96,8 @@ export function SecondsStepper({
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.pill },
   input: {
-    minHeight: 40,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
     padding: 0,
     fontFamily: FONT_FAMILY.bold,
     fontSize: 16,

@@ -24,6 +24,8 @@ export function AppText({
       style={[
         TEXT_PRESETS[preset],
         { color: colors[color], textAlign: isCentered ? 'center' : 'left' },
+        // With a fixed line height, iOS can shrink such text far below the size that fits.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
       ]}
       {...textProps}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorToken } from '../../constants/colors';
@@ -43,15 +43,19 @@ export function Screen({
 }
 
 interface ScrollContentProps {
+  ref?: Ref<ScrollView>;
   children: ReactNode;
   /** Centers content that is shorter than the screen. */
   isCentered?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ScrollContent({ children, isCentered, style }: ScrollContentProps): ReactNode {
+export function ScrollContent({ ref, children, isCentered, style }: ScrollContentProps): ReactNode {
   return (
-    <ScrollView contentContainerStyle={[styles.content, isCentered && styles.centered, style]}>
+    <ScrollView
+      ref={ref}
+      contentContainerStyle={[styles.content, isCentered && styles.centered, style]}
+    >
       {children}
     </ScrollView>
   );

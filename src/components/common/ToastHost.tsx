@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastContainer from 'react-native-toast-notifications';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING, TRANSITION_MS } from '../../constants/layout';
 import { useAccessibilitySettings } from '../../context/AccessibilityContext';
+import { useServices } from '../../context/ServicesContext';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { restoreSession } from '../../state/slices/history';
@@ -70,6 +71,7 @@ export function ToastHost(): ReactNode {
   const container = useRef<ToastContainer>(null);
   const { latestMessage, messageCount } = useAppSelector((state) => state.toast);
   const { isScreenReaderEnabled, isReducedMotion } = useAccessibilitySettings();
+  const { announceText } = useServices();
   const insets = useSafeAreaInsets();
 
   const showMessage = useEffectEvent((message: ToastMessage) => {
@@ -77,7 +79,7 @@ export function ToastHost(): ReactNode {
       data: message,
       duration: isScreenReaderEnabled ? SCREEN_READER_DURATION_MS : DURATION_MS[message.tone],
     });
-    AccessibilityInfo.announceForAccessibility(message.text);
+    announceText(message.text);
   });
 
   useEffect(() => {

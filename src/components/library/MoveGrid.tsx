@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN, SPACING } from '../../constants/layout';
+import { useTabScrollRef } from '../../hooks/useTabScrollRef';
 import { EMPTY_FILTER, type MoveFilter } from '../../utils/focusSession';
 import { Button } from '../common/Button';
 import { StatusMessage } from '../common/StatusMessage';
@@ -26,10 +27,12 @@ export function MoveGrid<Item extends { id: string }>({
   renderItem,
 }: MoveGridProps<Item>): ReactNode {
   const { columnCount, rowHeight } = useGridLayout();
+  const listRef = useTabScrollRef<FlatList>();
   const length = rowHeight / columnCount;
 
   return (
     <FlatList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}

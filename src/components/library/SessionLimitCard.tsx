@@ -6,7 +6,7 @@ import { useColors } from '../../context/ThemeContext';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
 
-/** Marks the place in the grid where a capped focus session stops. */
+/** Marks the position in the grid where a capped focus session stops. */
 export function SessionLimitCard(): ReactNode {
   return (
     <View accessible style={[styles.card, { borderColor: useColors().highlight }]}>

@@ -1,11 +1,16 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
+import { PixelRatio, StyleSheet } from 'react-native';
+import Animated, {
+  type SharedValue,
+  useAnimatedProps,
+  useDerivedValue,
+} from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import type { ColorToken } from '../../constants/colors';
 import { useColors } from '../../context/ThemeContext';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+const PIXEL_RATIO = PixelRatio.get();
 const STROKE_WIDTH = 10;
 
 interface CountdownRingProps {
@@ -29,9 +34,11 @@ export const CountdownRing = memo(function CountdownRing({
     stroke: useColors()[color],
     strokeWidth: STROKE_WIDTH,
   };
-  const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - remainingFraction.get()),
-  }));
+  // Each change repaints the whole ring, so changes of less than a pixel are skipped.
+  const dashOffset = useDerivedValue(
+    () => Math.round(circumference * (1 - remainingFraction.get()) * PIXEL_RATIO) / PIXEL_RATIO,
+  );
+  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: dashOffset.get() }));
 
   return (
     <Svg aria-hidden width={size} height={size} style={styles.ring}>

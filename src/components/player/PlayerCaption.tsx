@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorToken } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
+import { useAccessibilitySettings } from '../../context/AccessibilityContext';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { PlayerState } from '../../types/player';
 import { capitalizeText, formatClockDuration, formatCount } from '../../utils/format';
@@ -43,6 +44,13 @@ export function PlayerCaption({ player, onOpenMove }: PlayerCaptionProps): React
   const status = getStatusLabel(player);
   const remainingSeconds = getRemainingSeconds(player);
 
+  const { isScreenReaderEnabled } = useAccessibilitySettings();
+  // A screen reader would read a focused label again at every tick.
+  const timerLabel =
+    isScreenReaderEnabled && player.status !== 'paused'
+      ? 'Timer running. Pause to hear the time left'
+      : `${formatCount(remainingSeconds, 'second')} left`;
+
   return (
     <View style={styles.caption}>
       <View style={isShortWindow ? styles.inlineClock : styles.caption}>
@@ -54,7 +62,7 @@ export function PlayerCaption({ player, onOpenMove }: PlayerCaptionProps): React
         </View>
         <AppText
           role="timer"
-          accessibilityLabel={`${formatCount(remainingSeconds, 'second')} left`}
+          accessibilityLabel={timerLabel}
           preset={isShortWindow ? 'countdownSmall' : 'countdown'}
           color={player.status === 'paused' ? 'onSurfaceVariant' : 'onSurface'}
           maxFontSizeMultiplier={1.2}

@@ -6,7 +6,7 @@ import Animated, {
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { TRANSITION_MS } from '../../constants/layout';
 import { useAccessibilitySettings } from '../../context/AccessibilityContext';
 import { useColors } from '../../context/ThemeContext';
@@ -14,7 +14,19 @@ import { useColors } from '../../context/ThemeContext';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const CHECK_PATH = 'M-17 1 L-5 13 L17 -11';
 const CHECK_LENGTH = 50;
-const RAY_ANGLES = [0, 45, 90, 135, 180, 225, 270, 315];
+const RAY_COUNT = 8;
+
+function buildRaysPath(innerRadius: number, outerRadius: number, indexOffset: number): string {
+  return Array.from({ length: RAY_COUNT }, (_, index) => {
+    const angle = (2 * Math.PI * (index + indexOffset)) / RAY_COUNT;
+    const formatPoint = (radius: number): string =>
+      `${(radius * Math.cos(angle)).toFixed(1)} ${(radius * Math.sin(angle)).toFixed(1)}`;
+    return `M${formatPoint(innerRadius)} L${formatPoint(outerRadius)}`;
+  }).join(' ');
+}
+
+const RAYS_PATH = buildRaysPath(72, 82, 0);
+const DOTS_PATH = buildRaysPath(73, 74, 0.5);
 
 /** A burst that grows while its check mark is drawn. */
 export function CompletionMark({ size }: { size: number }): ReactNode {
@@ -36,12 +48,8 @@ export function CompletionMark({ size }: { size: number }): ReactNode {
   return (
     <Animated.View aria-hidden style={burstStyle}>
       <Svg width={size} height={size} viewBox="-86 -86 172 172" strokeLinecap="round">
-        {RAY_ANGLES.map((angle) => (
-          <G key={angle} transform={`rotate(${angle})`}>
-            <Path d="M0 -72 V-82" stroke={colors.highlight} strokeWidth={4} />
-            <Circle cx={28} cy={-68} r={2.5} fill={colors.primary} />
-          </G>
-        ))}
+        <Path d={RAYS_PATH} stroke={colors.highlight} strokeWidth={4} />
+        <Path d={DOTS_PATH} stroke={colors.primary} strokeWidth={5} />
         <Circle r={61} fill={colors.tintGreen} />
         <Circle r={44} fill={colors.primary} />
         <AnimatedPath

@@ -14,14 +14,14 @@ interface AccessState {
   entitlement: Entitlement | null;
   /** Request ids increase, so that a late answer never replaces the answer to a later request. */
   latestRequestId: number;
-  answeredRequestId: number;
+  appliedRequestId: number;
 }
 
 const initialState: AccessState = {
   status: 'checking',
   entitlement: null,
   latestRequestId: 0,
-  answeredRequestId: 0,
+  appliedRequestId: 0,
 };
 
 const slice = createSlice({
@@ -39,11 +39,14 @@ const slice = createSlice({
     refreshFailed(state) {
       if (state.status === 'checking') state.status = 'locked';
     },
-    storeAnswered(state, action: PayloadAction<{ entitlement: Entitlement; requestId: number }>) {
+    entitlementReceived(
+      state,
+      action: PayloadAction<{ entitlement: Entitlement; requestId: number }>,
+    ) {
       const { entitlement, requestId } = action.payload;
       state.entitlement = entitlement;
       state.status = entitlement.active ? 'granted' : 'locked';
-      state.answeredRequestId = requestId;
+      state.appliedRequestId = requestId;
     },
   },
   extraReducers: (builder) =>
@@ -54,7 +57,7 @@ const slice = createSlice({
 });
 
 export const accessReducer = slice.reducer;
-const { requestStarted, refreshStarted, refreshFailed, storeAnswered } = slice.actions;
+const { requestStarted, refreshStarted, refreshFailed, entitlementReceived } = slice.actions;
 
 /** Selects the group of screens that the user can reach. */
 export function selectAppStage(state: RootState): 'onboarding' | Access {
@@ -78,15 +81,17 @@ export function createRequestId(): AppThunk<number> {
  * Applies a confirmed answer of the store at once, then caches it. An answer without a `requestId`,
  * such as a purchase or a refund, is newer than every request in progress.
  */
-export function applyStoreAnswer(
+export function applyEntitlementStatus(
   { active, plan }: EntitlementStatus,
   requestId?: number,
 ): AsyncThunk {
   return async (dispatch, getState, { repository, clock }) => {
-    if (requestId !== undefined && requestId < getState().access.answeredRequestId) return;
+    if (requestId !== undefined && requestId < getState().access.appliedRequestId) return;
     const entitlement = { active, plan, checkedAt: clock.getInstant().timestamp };
     if (!active) void dispatch(pauseSession());
-    dispatch(storeAnswered({ entitlement, requestId: requestId ?? dispatch(createRequestId()) }));
+    dispatch(
+      entitlementReceived({ entitlement, requestId: requestId ?? dispatch(createRequestId()) }),
+    );
     try {
       await repository.saveEntitlement(entitlement);
     } catch {
@@ -103,7 +108,7 @@ export function refreshEntitlement(): AsyncThunk {
     const requestId = dispatch(createRequestId());
     const request = billing
       .getEntitlement()
-      .then((status) => dispatch(applyStoreAnswer(status, requestId)));
+      .then((status) => dispatch(applyEntitlementStatus(status, requestId)));
     try {
       await pTimeout(request, { milliseconds: ACCESS_CHECK_TIMEOUT_MS });
     } catch {

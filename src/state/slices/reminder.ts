@@ -9,14 +9,14 @@ const slice = createSlice({
   name: 'reminder',
   initialState: { isPermissionRefused: false },
   reducers: {
-    permissionAnswered(state, action: PayloadAction<{ isGranted: boolean }>) {
+    permissionReceived(state, action: PayloadAction<{ isGranted: boolean }>) {
       state.isPermissionRefused = !action.payload.isGranted;
     },
   },
 });
 
 export const reminderReducer = slice.reducer;
-const { permissionAnswered } = slice.actions;
+const { permissionReceived } = slice.actions;
 
 export function selectIsReminderActive(state: RootState): boolean {
   return state.settings.reminderOn && !state.reminder.isPermissionRefused;
@@ -29,7 +29,7 @@ function applyReminderSettings(): AsyncThunk {
     const permissionStatus = await reminders.getPermissionStatus();
     const isGranted = permissionStatus === 'granted';
     if (reminderOn || permissionStatus !== 'undetermined') {
-      dispatch(permissionAnswered({ isGranted }));
+      dispatch(permissionReceived({ isGranted }));
     }
 
     const scheduledId = notificationId ?? REMINDER_NOTIFICATION_ID;
@@ -65,7 +65,7 @@ export function setReminderOn(isOn: boolean): AsyncThunk {
   if (!isOn) return syncReminder(storeSettings({ reminderOn: false, notificationId: null }));
   return syncReminder(async (dispatch, _getState, { reminders }) => {
     const isGranted = (await reminders.requestPermission()) === 'granted';
-    dispatch(permissionAnswered({ isGranted }));
+    dispatch(permissionReceived({ isGranted }));
     await dispatch(storeSettings({ reminderOn: isGranted, notificationId: null }));
   });
 }

@@ -30,8 +30,8 @@ test.each([
   ['confirming', true, ({ confirmButton }) => confirmButton.onPress()],
   ['cancelling', false, ({ cancelButton }) => cancelButton.onPress()],
   ['dismissing', false, ({ options }) => options.onDismiss()],
-])('%s resolves with %s', async (_action, expectedAnswer, closeDialog) => {
+])('%s resolves with %s', async (_action, expectedResult, closeDialog) => {
   const dialog = openDialog();
   closeDialog(dialog);
-  await expect(dialog.answer).resolves.toBe(expectedAnswer);
+  await expect(dialog.answer).resolves.toBe(expectedResult);
 });

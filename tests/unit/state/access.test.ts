@@ -3,7 +3,7 @@ import { buildEntitlement, buildSampleSession } from '../../../dev/sampleData';
 import { ENTITLEMENT_RECORD, SNAPSHOT_RECORD } from '../../../src/services/storage/recordTypes';
 import { fetchPlans, purchasePlan, restorePurchases } from '../../../src/state/purchases';
 import {
-  applyStoreAnswer,
+  applyEntitlementStatus,
   refreshEntitlement,
   selectActivePlan,
   selectAppStage,
@@ -129,7 +129,7 @@ describe('the end of access', () => {
   });
 
   test.each([
-    ['a refund', () => applyStoreAnswer(INACTIVE)],
+    ['a refund', () => applyEntitlementStatus(INACTIVE)],
     ['an expired cache', refreshEntitlement],
   ])('%s pauses the open session and keeps its snapshot', async (_cause, createThunk) => {
     const app = await launchPlayer(5000);
@@ -228,7 +228,7 @@ describe('overlapping requests', () => {
   test('the late answer to a refresh does not undo a refund', async () => {
     const app = await launchStore();
     const answerRefresh = startRefresh(app);
-    await app.dispatch(applyStoreAnswer(INACTIVE));
+    await app.dispatch(applyEntitlementStatus(INACTIVE));
     await answerRefresh(ACTIVE);
     expect(getStage(app)).toBe('locked');
   });

@@ -59,9 +59,9 @@ describe('changes', () => {
 describe('permission', () => {
   test.each(['denied', 'undetermined'])(
     'a prompt that ends %s saves the reminder as off with a note',
-    async (promptAnswer) => {
+    async (promptResult) => {
       const app = await launchStore();
-      app.device.reminders.promptAnswer = promptAnswer;
+      app.device.reminders.promptResult = promptResult;
       await app.dispatch(setReminderOn(true));
       expect(app.getState()).toMatchObject({
         settings: { reminderOn: false },
