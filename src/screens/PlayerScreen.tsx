@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactNode, useEffect } from 'react';
+import { memo, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen, ScrollContent } from '../components/common/Screen';
 import { PlayerCaption } from '../components/player/PlayerCaption';
@@ -28,7 +28,7 @@ const BACKGROUND_BY_STATUS: Partial<Record<PlayerState['status'], ColorToken>> =
   transition: 'tintAmber',
 };
 
-function Player({ player }: { player: PlayerState }): ReactNode {
+const Player = memo(function Player({ player }: { player: PlayerState }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { dialogs } = useServices();
@@ -85,7 +85,7 @@ function Player({ player }: { player: PlayerState }): ReactNode {
       </ScrollContent>
     </Screen>
   );
-}
+});
 
 export function PlayerScreen(): ReactNode {
   const player = useAppSelector((state) => state.player);

@@ -1,5 +1,5 @@
 import type { Session, Streak } from '../types/session';
-import { getDayNumber } from './localDay';
+import { getDayNumber, getDayOfMonth, getMonth } from './localDay';
 
 type StreakSession = Pick<Session, 'localDay' | 'completed'>;
 
@@ -16,13 +16,22 @@ export function collectCompletedDays(sessions: readonly StreakSession[]): Set<st
  * `current`, because westward travel can move today behind a logged day; later days do not.
  */
 export function calculateStreak(sessions: readonly StreakSession[], today: string): Streak {
+  const days = sessions.filter(({ completed }) => completed).map(({ localDay }) => localDay);
   const todayNumber = getDayNumber(today);
   const streak: Streak = { current: 0, best: 0, lastCountedDay: null };
   let runLength = 0;
   let previousDayNumber = -Infinity;
+  let month = '';
+  let monthStartNumber = 0;
 
-  for (const day of [...collectCompletedDays(sessions)].sort()) {
-    const dayNumber = getDayNumber(day);
+  for (const day of days.sort()) {
+    // Parsing a date is the slow part, so it happens once per month.
+    if (getMonth(day) !== month) {
+      month = getMonth(day);
+      monthStartNumber = getDayNumber(`${month}-01`);
+    }
+    const dayNumber = monthStartNumber + getDayOfMonth(day) - 1;
+    if (dayNumber === previousDayNumber) continue;
     runLength = dayNumber === previousDayNumber + 1 ? runLength + 1 : 1;
     previousDayNumber = dayNumber;
     if (runLength > streak.best) streak.best = runLength;

@@ -136,6 +136,15 @@ describe('voice', () => {
   });
 });
 
+test('under a screen reader the name of the running timer does not change at each tick', async () => {
+  enableScreenReader();
+  await runShortSession(5000);
+  const initialName = getTimer().props.accessibilityLabel;
+  await advanceTime(2000);
+
+  expect(getTimer()).toHaveAccessibleName(initialName);
+});
+
 describe('mute and settings', () => {
   test('Mute silences sounds and voice, and keeps haptics', async () => {
     const { playSound, speakText, playHaptic } = await recordFeedbackFrom(0, VOICE_ON);

@@ -1,6 +1,6 @@
 import type { Session, SessionsByMonth, Streak } from '../../types/session';
+import { calculateHistoryStreak } from '../../utils/historyStreak';
 import { flattenMonths, sortNewestFirst } from '../../utils/session';
-import { calculateStreak } from '../../utils/streak';
 import type { RecordStore } from './recordStore';
 import { getSessionsRecord, SESSIONS_KEY_PREFIX, STREAK_RECORD } from './recordTypes';
 
@@ -37,13 +37,13 @@ export async function cacheStreak(
   allMonths: SessionsByMonth,
   today: string,
 ): Promise<void> {
-  const sessions = flattenMonths(allMonths);
+  const [newestSession] = flattenMonths(allMonths);
   // A session after `today` changes the streak when its day comes, which a cache would miss.
-  const hasLaterSession = (sessions[0]?.localDay ?? today) > today;
+  const hasLaterSession = (newestSession?.localDay ?? today) > today;
   try {
     await store.writeRecord(
       STREAK_RECORD,
-      hasLaterSession ? null : calculateStreak(sessions, today),
+      hasLaterSession ? null : calculateHistoryStreak(allMonths, today),
     );
   } catch {
     // Nothing is lost: the next launch recomputes the streak from the sessions.

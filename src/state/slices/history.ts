@@ -1,7 +1,9 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Session, SessionsByMonth, Streak } from '../../types/session';
+import { calculateHistoryStreak } from '../../utils/historyStreak';
+import { getMonth } from '../../utils/localDay';
 import { flattenMonths } from '../../utils/session';
-import { calculateStreak, collectCompletedDays, expireStreak } from '../../utils/streak';
+import { collectCompletedDays, expireStreak } from '../../utils/streak';
 import { launchDataLoaded, userDataErased } from '../appEvents';
 import type { AsyncThunk, RootState } from '../store';
 import { selectToday } from './calendar';
@@ -55,14 +57,17 @@ export const selectTotalMinutes = createSelector([selectSessions], (sessions) =>
 );
 
 export const selectStreak = createSelector(
-  [selectSessions, (state: RootState) => state.history.cachedStreak, selectToday],
-  (sessions, cachedStreak, today) =>
-    cachedStreak ? expireStreak(cachedStreak, today) : calculateStreak(sessions, today),
+  [(state: RootState) => state.history, selectToday],
+  ({ sessionsByMonth, cachedStreak }, today) =>
+    cachedStreak
+      ? expireStreak(cachedStreak, today)
+      : calculateHistoryStreak(sessionsByMonth, today),
 );
 
 /** Whether `session` is what makes its day count. */
 export function selectExtendsStreak(state: RootState, session: Session): boolean {
-  const isDayCountedWithoutIt = selectSessions(state).some(
+  const monthSessions = state.history.sessionsByMonth[getMonth(session.localDay)] ?? [];
+  const isDayCountedWithoutIt = monthSessions.some(
     (other) => other.completed && other.localDay === session.localDay && other.id !== session.id,
   );
   return session.completed && !isDayCountedWithoutIt;
