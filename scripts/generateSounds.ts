@@ -1,4 +1,4 @@
-// Synthesizes the Player's cue sounds. Usage: npx tsx scripts/generateSounds.ts
+// Synthesizes the Player's cue sounds. Usage: npm run generate:sounds
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { CueType } from '../src/types/cue';

@@ -9,8 +9,7 @@ import { Icon, type IconName } from './Icon';
 
 interface BadgeProps {
   label: string;
-  /** Defaults to `label`. */
-  accessibilityLabel?: string;
+
   icon?: IconName;
   preset?: TextPreset;
   color?: ColorToken;
@@ -19,18 +18,14 @@ interface BadgeProps {
 
 export function Badge({
   label,
-  accessibilityLabel = label,
+
   icon,
   preset = 'label',
   color = 'onSurface',
   background = 'surface',
 }: BadgeProps): ReactNode {
   return (
-    <View
-      accessible
-      accessibilityLabel={accessibilityLabel}
-      style={[styles.badge, { backgroundColor: useColors()[background] }]}
-    >
+    <View style={[styles.badge, { backgroundColor: useColors()[background] }]}>
       {icon && <Icon name={icon} color={color} size={16} />}
       <AppText preset={preset} color={color} style={styles.label}>
         {label}
