@@ -22,6 +22,8 @@ const LIGHT_COLORS = {
   tintAmber: '#FFF1DC',
   tintIndigo: '#F0F1FC',
   tintRed: '#FDECEA',
+  /** Gives a light tint an edge against the background. */
+  tintBorder: '#1F242112',
   /** Behind art that sits on a tint. */
   artBackdrop: '#FFFFFFB3',
 };
@@ -53,6 +55,7 @@ const DARK_COLORS: Colors = {
   tintAmber: '#3A2F1E',
   tintIndigo: '#282B45',
   tintRed: '#3B2323',
+  tintBorder: '#FFFFFF00',
   artBackdrop: '#FFFFFF14',
 };
 

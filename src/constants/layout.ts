@@ -1,4 +1,4 @@
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20 } as const;
 export const SCREEN_MARGIN = SPACING.lg;
 export const RADIUS = { thumbnail: 12, button: 14, card: 16, featured: 20, pill: 999 } as const;
 export const BUTTON_HEIGHT = 52;

@@ -78,7 +78,12 @@ export function BuilderScreen({ navigation, route }: RootScreenProps<'Builder'>)
         footer={
           <DoubleTapGuard isCovered={isPickerOpen}>
             <TotalBar label="Total" steps={draft.steps}>
-              <Button isExpanded label="Save" onPress={submitDraft} />
+              <Button
+                isExpanded
+                variant={stepsError ? 'tonal' : 'filled'}
+                label="Save"
+                onPress={submitDraft}
+              />
             </TotalBar>
           </DoubleTapGuard>
         }

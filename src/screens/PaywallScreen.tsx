@@ -46,19 +46,20 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
 
   const actions = (
     <View style={styles.actions}>
+      {purchaseStatus === 'pending' && (
+        <AppText preset="label" color="highlightText" isCentered>
+          {PENDING_NOTE}
+        </AppText>
+      )}
       {offers === 'loading' && <Button label="Loading plans" isLoading onPress={reloadOffers} />}
       {offers === 'unreachable' && <Button label="Retry" icon="refresh" onPress={reloadOffers} />}
       {selectedOffer && (
         <Button
           label={getBuyLabel(selectedOffer)}
+          variant={purchaseStatus === 'pending' ? 'tonal' : 'filled'}
           isLoading={isPurchasing}
           onPress={() => buyOffer(selectedOffer)}
         />
-      )}
-      {purchaseStatus === 'pending' && (
-        <AppText preset="label" color="highlightText" isCentered>
-          {PENDING_NOTE}
-        </AppText>
       )}
       <AppText preset="caption" color="onSurfaceVariant" isCentered>
         {RENEWAL_TERMS}

@@ -59,7 +59,15 @@ export function DraftStepList({
     if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }
 
-  const addButton = <Button variant="tonal" icon="add" label="Add moves" onPress={onAddMoves} />;
+  const isEmpty = draft.steps.length === 0;
+  const addButton = (
+    <Button
+      variant={isEmpty ? 'filled' : 'tonal'}
+      icon="add"
+      label="Add moves"
+      onPress={onAddMoves}
+    />
+  );
   return (
     <DraggableFlatList
       {...DRAG_OPTIONS}
@@ -95,7 +103,7 @@ export function DraftStepList({
           </StatusMessage>
         </Card>
       }
-      ListFooterComponent={draft.steps.length > 0 ? addButton : null}
+      ListFooterComponent={isEmpty ? null : addButton}
     />
   );
 }

@@ -86,7 +86,7 @@ export function SecondsStepper({
         style={[styles.input, { width: inputWidth, color: colors.onSurface }]}
       />
       <AppText aria-hidden preset="detail" color="onSurfaceVariant">
-        sec
+        s
       </AppText>
       <StepButton {...buttonProps} direction={1} />
     </View>

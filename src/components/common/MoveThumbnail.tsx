@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ColorToken } from '../../constants/colors';
 import { RADIUS } from '../../constants/layout';
 import { useColors } from '../../context/ThemeContext';
@@ -23,9 +23,10 @@ export function ArtFrame({
   background = TINT_BY_POSITION[move.position],
   children,
 }: ArtFrameProps & { children: ReactNode }): ReactNode {
-  const backgroundColor = useColors()[background];
+  const colors = useColors();
+  const paint = { backgroundColor: colors[background], borderColor: colors.tintBorder };
   return (
-    <View style={{ width: size, height: size, borderRadius, backgroundColor, overflow: 'hidden' }}>
+    <View style={[styles.frame, paint, { width: size, height: size, borderRadius }]}>
       {children}
     </View>
   );
@@ -38,3 +39,7 @@ export function MoveThumbnail(props: ArtFrameProps): ReactNode {
     </ArtFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', borderWidth: 1, overflow: 'hidden' },
+});

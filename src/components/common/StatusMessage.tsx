@@ -27,7 +27,7 @@ export function StatusMessage({
   children,
 }: StatusMessageProps): ReactNode {
   const { height, fontScale } = useWindowDimensions();
-  const spacing = useIsShortWindow() ? SPACING.sm : SPACING.lg;
+  const spacing = useIsShortWindow() ? SPACING.md : SPACING.lg;
   const artSize = Math.round(height * artHeightRatio);
   return (
     <View style={[styles.container, { gap: spacing, paddingVertical: spacing }]}>

@@ -109,6 +109,6 @@ const styles = StyleSheet.create({
 
     paddingStart: SPACING.lg,
   },
-  text: { flex: 1, marginStart: SPACING.md, paddingVertical: SPACING.lg },
+  text: { flex: 1, marginStart: SPACING.md, paddingVertical: SPACING.sm },
   action: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg },
 });

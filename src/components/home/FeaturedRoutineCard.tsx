@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
+import { useColors } from '../../context/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -16,6 +17,7 @@ import { MoveThumbnail } from '../common/MoveThumbnail';
 import { Touchable } from '../common/Touchable';
 
 export function FeaturedRoutineCard({ routine }: { routine: Routine }): ReactNode {
+  const colors = useColors();
   const navigation = useAppNavigation();
   const startSession = useStartSession();
   const width = useContentWidth();
@@ -24,7 +26,10 @@ export function FeaturedRoutineCard({ routine }: { routine: Routine }): ReactNod
   const summary = describeSteps(routine.steps);
 
   return (
-    <Card background={TINT_BY_POSITION[coverMove.position]} style={styles.card}>
+    <Card
+      background={TINT_BY_POSITION[coverMove.position]}
+      style={[styles.card, { borderColor: colors.tintBorder }]}
+    >
       <Touchable
         accessibilityLabel={`${routine.name}, ${summary}`}
         onPress={() => navigation.navigate('RoutineDetail', { routineId: routine.id })}
@@ -59,7 +64,7 @@ export function FeaturedRoutineCard({ routine }: { routine: Routine }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.featured },
+  card: { borderWidth: 1, borderRadius: RADIUS.featured },
   summary: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   text: { gap: SPACING.xs },

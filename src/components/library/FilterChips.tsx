@@ -19,11 +19,12 @@ interface ChipProps {
 
 function Chip({ label, isSelected, isNarrowing = false, onPress }: ChipProps): ReactNode {
   const colors = useColors();
-  const idleStyle = isNarrowing
-    ? { backgroundColor: colors.surfaceVariant, borderColor: colors.surfaceVariant }
-    : { backgroundColor: colors.surface, borderColor: colors.outline };
+  const idleStyle = {
+    backgroundColor: isNarrowing ? colors.background : colors.surface,
+    borderColor: colors.outline,
+  };
   const selectedStyle = { backgroundColor: colors.primary, borderColor: colors.primary };
-  const idleColor = isNarrowing ? 'onSurfaceVariant' : 'onSurface';
+
   return (
     <Touchable
       role="checkbox"
@@ -33,7 +34,7 @@ function Chip({ label, isSelected, isNarrowing = false, onPress }: ChipProps): R
       style={styles.touchTarget}
     >
       <View style={[styles.chip, isSelected ? selectedStyle : idleStyle]}>
-        <AppText preset="label" color={isSelected ? 'onPrimary' : idleColor} isCentered>
+        <AppText preset="label" color={isSelected ? 'onPrimary' : 'onSurface'} isCentered>
           {label}
         </AppText>
       </View>

@@ -51,7 +51,7 @@ export function MoveCard({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flex: 1, padding: CARD_PADDING },
-  caption: { flex: 1, justifyContent: 'center', paddingHorizontal: 6, paddingTop: SPACING.xs },
+  caption: { flex: 1, paddingHorizontal: 6, paddingTop: SPACING.sm },
   details: { flexDirection: 'row', alignItems: 'center' },
   overlay: {
     position: 'absolute',

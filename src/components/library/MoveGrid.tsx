@@ -52,7 +52,7 @@ export function MoveGrid<Item extends { id: string }>({
       ListEmptyComponent={
         <StatusMessage
           moveId="shoulder-shrugs"
-          artHeightRatio={0.16}
+          artHeightRatio={0.14}
           title="No moves for this area"
         >
           <Button

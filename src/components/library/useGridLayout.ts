@@ -21,6 +21,6 @@ export function useGridLayout(): GridLayout {
   const { fontScale } = useWindowDimensions();
   const columnCount = useIsLargeText() ? 1 : 2;
   const cardWidth = (width - 2 * SCREEN_MARGIN + GRID_GAP) / columnCount - GRID_GAP;
-  const captionHeight = CAPTION_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) + SPACING.sm;
+  const captionHeight = CAPTION_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) + SPACING.md;
   return { columnCount, cardWidth, rowHeight: Math.ceil(cardWidth + captionHeight) + GRID_GAP };
 }

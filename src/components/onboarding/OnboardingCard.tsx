@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    marginTop: -SPACING.xxl,
+    marginTop: -SPACING.md,
     marginBottom: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,

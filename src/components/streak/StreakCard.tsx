@@ -81,7 +81,9 @@ export function StreakCard({ isExtended = false, note }: StreakCardProps): React
           <Icon name={current > 0 ? 'flame' : 'flame-outline'} color="highlight" size={32} />
           <View>
             <AppText preset="title">{formatCount(current, 'day')}</AppText>
-            <AppText preset="detail" color="onSurfaceVariant">{`Best ${best}`}</AppText>
+            <AppText preset="detail" color="onSurfaceVariant">
+              {best > 0 ? `Best ${best}` : 'Start today'}
+            </AppText>
           </View>
         </View>
         <LastSevenDays />

@@ -43,9 +43,13 @@ export const SEATED_BACK_POSES: Record<string, Pose> = {
   'overhead-reach': {
     view: 'front',
     motion: HOLD,
-    camera: { center: [6, -85], scale: 1.18 },
-    props: [['floor'], ['chairSide', -7]],
-    figure: { ...SEATED_THREE_QUARTER, chestTurn: 15, headTurn: 0.45 },
+    camera: { center: [0, -88], scale: 1.12 },
+    props: [['floor'], ['chairFront']],
+    figure: {
+      ...UPPER_BODY_FRONT,
+      hip: [0, -60],
+      leftLeg: { joint: [21, -43], target: [18, -3], tipAngle: 0 },
+    },
     sampleCount: 7,
     keyframes: [
       { leftArm: { angles: [24, -84] } },
@@ -55,7 +59,7 @@ export const SEATED_BACK_POSES: Record<string, Pose> = {
       ['left', 'flank'],
       ['right', 'flank'],
     ],
-    arrow: { from: [188, 98], to: [188, 52] },
+    arrow: { from: [176, 98], to: [176, 52] },
   },
   'seated-twist': {
     view: 'front',

@@ -80,6 +80,7 @@ export const STANDING_POSES: Record<string, Pose> = {
     props: [['floor'], ['desk', 96]],
     figure: {
       ...STANDING_SIDE,
+      isHeadInFront: true,
       nearArm: { target: [103, -87], hand: 'flat', tipAngle: 0 },
       nearLeg: { target: [6, -8], tipAngle: 0 },
       farLeg: { target: [14, -8.4], tipAngle: 0 },
