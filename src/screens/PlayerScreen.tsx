@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { memo, type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen, ScrollContent } from '../components/common/Screen';
 import { PlayerCaption } from '../components/player/PlayerCaption';
@@ -28,7 +28,8 @@ const BACKGROUND_BY_STATUS: Partial<Record<PlayerState['status'], ColorToken>> =
   transition: 'tintAmber',
 };
 
-const Player = memo(function Player({ player }: { player: PlayerState }): ReactNode {
+// Not memoized: React 19.2 does not update useEffectEvent callbacks inside memo components.
+function Player({ player }: { player: PlayerState }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { dialogs } = useServices();
@@ -85,7 +86,7 @@ const Player = memo(function Player({ player }: { player: PlayerState }): ReactN
       </ScrollContent>
     </Screen>
   );
-});
+}
 
 export function PlayerScreen(): ReactNode {
   const player = useAppSelector((state) => state.player);

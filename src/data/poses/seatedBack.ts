@@ -59,7 +59,7 @@ export const SEATED_BACK_POSES: Record<string, Pose> = {
       ['left', 'flank'],
       ['right', 'flank'],
     ],
-    arrow: { from: [176, 98], to: [176, 52] },
+    arrow: { from: [190, 100], to: [190, 54] },
   },
   'seated-twist': {
     view: 'front',

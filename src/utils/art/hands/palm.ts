@@ -77,16 +77,16 @@ export function createArmContour(pose: HandPose): Contour {
 export function createThumbBase(pose: HandPose): Contour[] {
   const [knuckle, joint] = pose.shape.thumb;
   const scale = getHandScale(pose);
-  const project = (point: HandPoint): Point => projectPoint(pose, point);
+  const projectHandPoint = (point: HandPoint): Point => projectPoint(pose, point);
   const hollow = interpolateTriple(interpolateTriple(INDEX_EDGE, joint, 0.36), knuckle, 0.3);
   return [
-    createCapsule(project([3, 8, 0]), project(knuckle), 10.5 * scale, 7 * scale),
+    createCapsule(projectHandPoint([3, 8, 0]), projectHandPoint(knuckle), 10.5 * scale, 7 * scale),
     createClosedCurve([
-      createCorner(project(joint)),
-      project(hollow),
-      createCorner(project(INDEX_EDGE)),
-      createCorner(project([12, 26, 2])),
-      createCorner(project(knuckle)),
+      createCorner(projectHandPoint(joint)),
+      projectHandPoint(hollow),
+      createCorner(projectHandPoint(INDEX_EDGE)),
+      createCorner(projectHandPoint([12, 26, 2])),
+      createCorner(projectHandPoint(knuckle)),
     ]),
   ];
 }
