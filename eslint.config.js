@@ -32,7 +32,10 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
-            { target: ['./src', './modules', './App.tsx', './index.ts'], from: './dev' },
+            {
+              target: ['./src', './modules', './App.tsx', './deviceServices.ts', './index.ts'],
+              from: './dev',
+            },
           ],
         },
       ],

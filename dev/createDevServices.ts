@@ -1,14 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
-import { NativeTimePicker } from '../src/components/common/NativeTimePicker';
+import { createDeviceServices } from '../deviceServices';
 import type { AppServices } from '../src/services/appServices';
 import { deviceClock } from '../src/services/clock';
-import { createDevicePlayerFeedback } from '../src/services/devicePlayerFeedback';
-import { nativeDialogs } from '../src/services/dialogs';
-import { setNativeAppearance } from '../src/services/nativeAppearance';
 import { createNotificationReminders } from '../src/services/notificationReminders';
 import type { Reminders } from '../src/services/reminders';
-import { announceText } from '../src/services/screenReader';
 import { PURCHASABLE_PLANS } from '../src/types/entitlement';
 import { BROWSER_STAND_INS } from './browserStandIns';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
@@ -61,15 +57,10 @@ export async function createDevServices(scenarioName: string | null): Promise<Ap
   const scenario = scenarioName ? await loadScenario(scenarioName) : {};
   const { interceptCall } = scenario;
   return {
+    ...createDeviceServices(),
     billing: await createBilling(scenario),
     reminders: createReminders(scenario),
     storage: interceptCall ? interceptStorage(AsyncStorage, interceptCall) : AsyncStorage,
-    clock: deviceClock,
-    playerFeedback: createDevicePlayerFeedback(),
-    dialogs: nativeDialogs,
-    announceText,
-    setNativeAppearance,
-    TimePicker: NativeTimePicker,
     ...(IS_BROWSER && BROWSER_STAND_INS),
   };
 }
